@@ -11,6 +11,6 @@ fi
 
 if ! printf '%s\n' "$BELLHOUR_SERVER_URL" | grep -Eq "^$schemes://[^/[:space:]][^[:space:]]*\$"; then
   echo "error: BELLHOUR_SERVER_URL is \"$BELLHOUR_SERVER_URL\"; a $CONFIGURATION build needs $expected." \
-    'In ios/Config/Local.xcconfig, write it as https:/$()/example.com' >&2
+    "In ios/Config/Local.xcconfig, write it as https:/\$()/example.com" >&2
   exit 1
 fi

@@ -40,6 +40,10 @@ export const verifyResponseSchema = z
 export const deletionFormSchema = z.object({
   email: z.string(),
   code: z.string().optional().describe('Omitted to request a code.'),
+  resend: z
+    .literal('true')
+    .optional()
+    .describe('Set when a code was sent before.'),
 });
 
 export type VerifyResponse = z.infer<typeof verifyResponseSchema>;

@@ -1,0 +1,31 @@
+import { Router } from 'express';
+import { parseJsonBody } from '../middleware/bodyParsers.js';
+import type { AccountService } from '../services/auth/accountService.js';
+import type { SyncService } from '../services/sync/syncService.js';
+import { parseSyncChanges } from './parseSyncChanges.js';
+import { getBearerToken } from './requestIdentity.js';
+
+export function createSyncRouter(
+  accountService: AccountService,
+  syncService: SyncService,
+): Router {
+  const router = Router();
+
+  router.get('/sync', async (request, response) => {
+    const accountId = await accountService.authenticate(
+      getBearerToken(request),
+    );
+    response.json(await syncService.getState(accountId));
+  });
+
+  router.put('/sync', ...parseJsonBody, async (request, response) => {
+    const accountId = await accountService.authenticate(
+      getBearerToken(request),
+    );
+    response.json(
+      await syncService.applyChanges(accountId, parseSyncChanges(request.body)),
+    );
+  });
+
+  return router;
+}

@@ -1,0 +1,76 @@
+import type { Issue } from '../../core/validation.js';
+import type { Exchange, Session } from '../../schemas/exchange.js';
+import {
+  checkCondition,
+  checkOverlaps,
+  checkRange,
+  checkSessionRange,
+  checkTimeZone,
+  type Path,
+} from './checks.js';
+
+/** An absent date is an open end of a validity range. */
+function isInOrder(
+  from: string | undefined,
+  through: string | undefined,
+): boolean {
+  return from === undefined || through === undefined || from <= through;
+}
+
+function canShareDate(first: Session, second: Session): boolean {
+  return (
+    first.days.some(day => second.days.includes(day)) &&
+    isInOrder(first.validFrom, second.validThrough) &&
+    isInOrder(second.validFrom, first.validThrough)
+  );
+}
+
+export function isDuringRegularHours(
+  exchange: Exchange,
+  time: string,
+): boolean {
+  return exchange.sessions.some(
+    ({ kind, start, end }) => kind === 'regular' && start < time && time < end,
+  );
+}
+
+function checkLunch(exchange: Exchange, path: Path): Issue[] {
+  const { lunch } = exchange;
+  if (!lunch) {
+    return [];
+  }
+  const isInside = [lunch.start, lunch.end].every(time =>
+    isDuringRegularHours(exchange, time),
+  );
+  return [
+    ...checkRange(lunch, path),
+    ...checkCondition(
+      isInside,
+      path,
+      'Expected lunch inside a regular session',
+    ),
+  ];
+}
+
+export function checkExchange(exchange: Exchange, path: Path): Issue[] {
+  const { sessions } = exchange;
+  const sessionsPath = [...path, 'sessions'];
+  return [
+    ...checkTimeZone(exchange.tz, [...path, 'tz']),
+    ...checkCondition(
+      sessions.some(session => session.kind === 'regular'),
+      sessionsPath,
+      'Expected a regular session',
+    ),
+    ...sessions.flatMap((session, index) => [
+      ...checkSessionRange(session, [...sessionsPath, index]),
+      ...checkCondition(
+        isInOrder(session.validFrom, session.validThrough),
+        [...sessionsPath, index, 'validFrom'],
+        'Expected validFrom on or before validThrough',
+      ),
+    ]),
+    ...checkOverlaps(sessions, sessionsPath, canShareDate),
+    ...checkLunch(exchange, [...path, 'lunch']),
+  ];
+}

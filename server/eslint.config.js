@@ -48,4 +48,11 @@ export default defineConfig(
       ],
     },
   },
+  // A Vitest fixture without dependencies must destructure an empty object.
+  {
+    files: ['test/**/*.ts'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
 );

@@ -1,4 +1,4 @@
-function describeFailure(error: unknown): string {
+export function describeFailure(error: unknown): string {
   // A failed connection to a host with several addresses has no message of its own.
   if (error instanceof AggregateError) {
     return error.errors.map(describeFailure).join('; ');

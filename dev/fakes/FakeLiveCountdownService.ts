@@ -1,0 +1,3 @@
+import type { LiveCountdownService } from '../../src/services/LiveCountdownService';
+
+export class FakeLiveCountdownService implements LiveCountdownService {}

@@ -1,0 +1,3 @@
+import type { TokenStore } from '../../src/services/TokenStore';
+
+export class FakeTokenStore implements TokenStore {}

@@ -1,0 +1,3 @@
+import type { WidgetService } from '../../src/services/WidgetService';
+
+export class FakeWidgetService implements WidgetService {}

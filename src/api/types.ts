@@ -1,0 +1,19 @@
+import type { components } from './generated/openapi';
+
+export type Schemas = components['schemas'];
+
+export type CentralBank = Schemas['CentralBank'];
+export type DaySession = Schemas['DaySession'];
+export type Exchange = Schemas['Exchange'];
+export type FundingWindow = Schemas['FundingWindow'];
+export type FuturesSchedule = Schemas['FuturesSchedule'];
+export type Holiday = Schemas['Holiday'];
+export type ScheduleBundle = Schemas['ScheduleBundle'];
+export type Session = Schemas['Session'];
+export type TimeRange = Schemas['TimeRange'];
+
+export type AlarmTombstone = Schemas['AlarmTombstone'];
+export type SyncChanges = Schemas['SyncChanges'];
+export type SyncedAlarm = Schemas['SyncedAlarm'];
+export type SyncedReminder = Schemas['SyncedReminder'];
+export type SyncedSettings = Schemas['SyncedSettings'];

@@ -1,0 +1,5 @@
+// The package has no types for its single-flag modules.
+declare module 'country-flag-icons/string/1x1/*' {
+  const svg: string;
+  export default svg;
+}

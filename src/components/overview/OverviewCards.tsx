@@ -1,0 +1,3 @@
+export function OverviewCards(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlarmsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MarketDetailScreen(): null {
+  return null;
+}

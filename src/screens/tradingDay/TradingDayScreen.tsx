@@ -1,0 +1,3 @@
+export function TradingDayScreen(): null {
+  return null;
+}

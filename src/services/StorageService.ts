@@ -1,0 +1,4 @@
+export interface StorageService {
+  getString(key: string): string | undefined;
+  setString(key: string, value: string): void;
+}

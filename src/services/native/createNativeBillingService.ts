@@ -1,0 +1,5 @@
+import type { BillingService } from '../BillingService';
+
+export function createNativeBillingService(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LiveCountdownService } from '../LiveCountdownService';
+
+export function createNativeLiveCountdownService(): LiveCountdownService {
+  return {};
+}

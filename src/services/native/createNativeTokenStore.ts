@@ -1,0 +1,5 @@
+import type { TokenStore } from '../TokenStore';
+
+export function createNativeTokenStore(): TokenStore {
+  return {};
+}

@@ -1,0 +1,18 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { deviceSlice } from './device/deviceSlice';
+import { entitlementSlice } from './entitlement/entitlementSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { scheduleSlice } from './schedule/scheduleSlice';
+import { toastSlice } from './toastSlice';
+import { userDataSlice } from './userData/userDataSlice';
+
+export const rootReducer = combineSlices(
+  deviceSlice,
+  entitlementSlice,
+  notificationsSlice,
+  preferencesSlice,
+  scheduleSlice,
+  toastSlice,
+  userDataSlice,
+);

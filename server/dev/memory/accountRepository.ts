@@ -20,10 +20,6 @@ export function createMemoryAccountRepository(
   accountsById: Map<string, MemoryAccount>,
 ): AccountRepository {
   return {
-    async findRecords(accountId): Promise<SyncRecords | undefined> {
-      return accountsById.get(accountId)?.records;
-    },
-
     async updateRecords(accountId, update): Promise<SyncRecords | undefined> {
       const account = accountsById.get(accountId);
       if (account) {

@@ -3,6 +3,7 @@ import {
   EMPTY_RECORDS,
   type Session,
   type SessionRepository,
+  type SessionWithRecords,
 } from '../../src/repositories/types.js';
 import { findAccount, type MemoryAccount } from './accountRepository.js';
 import { deleteWhere } from './deleteWhere.js';
@@ -11,6 +12,15 @@ export function createMemorySessionRepository(
   accountsById: Map<string, MemoryAccount>,
 ): SessionRepository {
   const sessionsByTokenHash = new Map<string, Session>();
+
+  async function findWithRecords(
+    tokenHash: Buffer,
+  ): Promise<SessionWithRecords | undefined> {
+    const session = sessionsByTokenHash.get(tokenHash.toString('hex'));
+    const account = session && accountsById.get(session.accountId);
+    return account && { ...session, records: account.records };
+  }
+
   return {
     async create({ emailHash, tokenHash, expiresAt }): Promise<string> {
       const account = findAccount(accountsById, emailHash) ?? {
@@ -26,12 +36,8 @@ export function createMemorySessionRepository(
       return account.id;
     },
 
-    async find(tokenHash): Promise<Session | undefined> {
-      const session = sessionsByTokenHash.get(tokenHash.toString('hex'));
-      return session && accountsById.has(session.accountId)
-        ? session
-        : undefined;
-    },
+    find: findWithRecords,
+    findWithRecords,
 
     async extend(tokenHash, expiresAt): Promise<void> {
       const session = sessionsByTokenHash.get(tokenHash.toString('hex'));

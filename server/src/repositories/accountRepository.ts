@@ -7,15 +7,6 @@ export function createAccountRepository(
   database: Kysely<Tables>,
 ): AccountRepository {
   return {
-    async findRecords(accountId): Promise<SyncRecords | undefined> {
-      const row = await database
-        .selectFrom('accounts')
-        .select('sync_records')
-        .where('id', '=', accountId)
-        .executeTakeFirst();
-      return row?.sync_records;
-    },
-
     updateRecords(accountId, update): Promise<SyncRecords | undefined> {
       return database.transaction().execute(async transaction => {
         const row = await transaction

@@ -4,6 +4,7 @@ import {
   EMPTY_RECORDS,
   type Session,
   type SessionRepository,
+  type SessionWithRecords,
 } from './types.js';
 
 export function createSessionRepository(
@@ -42,6 +43,19 @@ export function createSessionRepository(
       return database
         .selectFrom('sessions')
         .select(['account_id as accountId', 'expires_at as expiresAt'])
+        .where('token_hash', '=', tokenHash)
+        .executeTakeFirst();
+    },
+
+    findWithRecords(tokenHash): Promise<SessionWithRecords | undefined> {
+      return database
+        .selectFrom('sessions')
+        .innerJoin('accounts', 'accounts.id', 'account_id')
+        .select([
+          'account_id as accountId',
+          'expires_at as expiresAt',
+          'sync_records as records',
+        ])
         .where('token_hash', '=', tokenHash)
         .executeTakeFirst();
     },

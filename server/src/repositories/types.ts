@@ -29,6 +29,10 @@ export interface Session {
   expiresAt: Date;
 }
 
+export interface SessionWithRecords extends Session {
+  records: SyncRecords;
+}
+
 export interface NewSession {
   emailHash: Buffer;
   tokenHash: Buffer;
@@ -39,15 +43,17 @@ export interface SessionRepository {
   /** Also creates the account if the address has none. Returns the account id. */
   create(session: NewSession): Promise<string>;
   find(tokenHash: Buffer): Promise<Session | undefined>;
+  findWithRecords(tokenHash: Buffer): Promise<SessionWithRecords | undefined>;
   extend(tokenHash: Buffer, expiresAt: Date): Promise<void>;
   delete(tokenHash: Buffer): Promise<void>;
   deleteExpired(now: Date): Promise<void>;
 }
 
-/** Reads and updates return undefined for a deleted account. */
 export interface AccountRepository {
-  findRecords(accountId: string): Promise<SyncRecords | undefined>;
-  /** Runs `update` under the account's lock. If it throws, nothing is stored. */
+  /**
+   * Runs `update` under the account's lock; if it throws, nothing is stored.
+   * Returns undefined for a deleted account.
+   */
   updateRecords(
     accountId: string,
     update: (stored: SyncRecords) => SyncRecords,

@@ -28,7 +28,7 @@ const showFormWithError: ErrorRequestHandler = (
   const isCodeStep = form && (form.code !== undefined || form.resend);
   response.send(
     isCodeStep
-      ? renderCodeForm(form.email, apiError)
+      ? renderCodeForm(form.email, form.code, apiError)
       : renderEmailForm(form?.email, apiError),
   );
 };

@@ -1,7 +1,10 @@
 import { Router } from 'express';
 import { parseJsonBody } from '../middleware/bodyParsers.js';
 import type { AccountService } from '../services/auth/accountService.js';
-import type { SyncService } from '../services/sync/syncService.js';
+import {
+  buildSyncState,
+  type SyncService,
+} from '../services/sync/syncService.js';
 import { parseSyncChanges } from './parseSyncChanges.js';
 import { getBearerToken } from './requestIdentity.js';
 
@@ -12,10 +15,10 @@ export function createSyncRouter(
   const router = Router();
 
   router.get('/sync', async (request, response) => {
-    const accountId = await accountService.authenticate(
+    const { accountId, records } = await accountService.authenticateWithRecords(
       getBearerToken(request),
     );
-    response.json(await syncService.getState(accountId));
+    response.json(buildSyncState(accountId, records));
   });
 
   router.put('/sync', ...parseJsonBody, async (request, response) => {

@@ -62,10 +62,14 @@ export function renderEmailForm(email = '', error?: ApiError): string {
   );
 }
 
-export function renderCodeForm(email: string, error?: ApiError): string {
+export function renderCodeForm(
+  email: string,
+  code = '',
+  error?: ApiError,
+): string {
   const emailInput = `<input type="hidden" name="email" value="${escapeHtml(email)}">`;
   const codeInput = renderInput(
-    'id="code" name="code" inputmode="numeric" autocomplete="one-time-code" autofocus',
+    `id="code" name="code" inputmode="numeric" autocomplete="one-time-code" autofocus value="${escapeHtml(code)}"`,
     error && describeError(error, 'Enter the six digits from the e-mail.'),
   );
   return renderPage(
@@ -82,6 +86,7 @@ export function renderCodeForm(email: string, error?: ApiError): string {
       <input type="hidden" name="resend" value="true">
       <button class="secondary">Send a new code</button>
     </form>
+    <form><button class="secondary">Use another address</button></form>
     ${CONSEQUENCES}`,
   );
 }

@@ -25,7 +25,7 @@ const WORDING: Record<CodePurpose, Wording> = {
 };
 
 const FOOTER =
-  'If you didn’t ask for this code, you can ignore this e-mail. Never share the code: Bellhour won’t ask you for it by e-mail or phone.';
+  'If you didn’t ask for this code, you can ignore this message. Never share the code with anyone.';
 
 /** Tables and inline styles are what mail clients support. Nothing is loaded remotely. */
 export function renderCodeEmail({

@@ -28,7 +28,7 @@ const STYLES = `
   button:hover, button:active { opacity: 0.85; }
   button.destructive { background: ${COLORS.danger}; }
   button.secondary { margin: 0; background: none; color: ${COLORS.accent}; }
-  form + form { margin-top: 8px; }
+  form + form { margin-top: 4px; }
   :focus-visible { outline: 2px solid ${COLORS.accent}; outline-offset: 2px; }
   [role=alert] { margin-top: 8px; color: ${COLORS.danger}; }
 `;

@@ -85,3 +85,9 @@ test('shows the e-mail form again for a request without fields', async ({
   const response = await client.http.post('/account/delete');
   expect([response.status, response.type]).toEqual([400, 'text/html']);
 });
+
+test('shows a mistyped code again, escaped', async ({ client }) => {
+  expect((await submitForm(client, { code: '12"<' })).text).toContain(
+    'value="12&quot;&lt;"',
+  );
+});

@@ -2,7 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { ApiError } from '../../core/ApiError.js';
 import { hashToken } from '../../core/hashing.js';
 import { DAY_MS, HOUR_MS } from '../../core/time.js';
-import type { Repositories } from '../../repositories/types.js';
+import type {
+  Repositories,
+  Session,
+  SessionWithRecords,
+} from '../../repositories/types.js';
 import type { VerifyResponse } from '../../schemas/auth.js';
 import type { CodeAttempt, CodeService } from './codeService.js';
 
@@ -16,6 +20,8 @@ export interface AccountService {
   signIn(attempt: CodeAttempt): Promise<VerifyResponse>;
   /** Returns the account id. */
   authenticate(token: string): Promise<string>;
+  /** Also reads the account's records, in the same query. */
+  authenticateWithRecords(token: string): Promise<SessionWithRecords>;
   signOut(token: string): Promise<void>;
   deleteByToken(token: string): Promise<void>;
   /** Returns whether the address had an account. */
@@ -26,9 +32,12 @@ export function createAccountService(
   { accounts, sessions }: Repositories,
   codeService: CodeService,
 ): AccountService {
-  async function authenticate(token: string): Promise<string> {
+  async function requireSession<Found extends Session>(
+    token: string,
+    findSession: (tokenHash: Buffer) => Promise<Found | undefined>,
+  ): Promise<Found> {
     const tokenHash = hashToken(token);
-    const session = await sessions.find(tokenHash);
+    const session = await findSession(tokenHash);
     if (!session || session.expiresAt.getTime() <= Date.now()) {
       throw new ApiError('unauthorized', 'The token is unknown or expired.');
     }
@@ -39,11 +48,17 @@ export function createAccountService(
     ) {
       await sessions.extend(tokenHash, expiresAt);
     }
-    return session.accountId;
+    return session;
+  }
+
+  async function authenticate(token: string): Promise<string> {
+    return (await requireSession(token, sessions.find)).accountId;
   }
 
   return {
     authenticate,
+    authenticateWithRecords: token =>
+      requireSession(token, sessions.findWithRecords),
 
     async signIn(attempt): Promise<VerifyResponse> {
       const emailHash = await codeService.consumeCode(attempt);

@@ -6,26 +6,18 @@ import { assertWithinLimits } from './assertWithinLimits.js';
 import { mergeRecords } from './mergeRecords.js';
 
 export interface SyncService {
-  getState(accountId: string): Promise<SyncState>;
   applyChanges(accountId: string, changes: SyncRecords): Promise<SyncState>;
 }
 
-function buildState(
+export function buildSyncState(
   accountId: string,
-  records: SyncRecords | undefined,
+  records: SyncRecords,
 ): SyncState {
-  if (!records) {
-    throw new ApiError('unauthorized', 'The account was deleted.');
-  }
   return { ...records, serverTime: new Date().toISOString(), accountId };
 }
 
 export function createSyncService(accounts: AccountRepository): SyncService {
   return {
-    async getState(accountId): Promise<SyncState> {
-      return buildState(accountId, await accounts.findRecords(accountId));
-    },
-
     async applyChanges(accountId, changes): Promise<SyncState> {
       assertMergeable(changes, new Date());
       const records = await accounts.updateRecords(accountId, stored => {
@@ -33,7 +25,10 @@ export function createSyncService(accounts: AccountRepository): SyncService {
         assertWithinLimits(stored, merged);
         return merged;
       });
-      return buildState(accountId, records);
+      if (!records) {
+        throw new ApiError('unauthorized', 'The account was deleted.');
+      }
+      return buildSyncState(accountId, records);
     },
   };
 }

@@ -1,11 +1,9 @@
 import path from 'node:path';
+import { findMatches, listFiles, readText } from '../repositoryFiles';
 import {
-  findMatches,
   KOTLIN_DIRECTORY,
-  listFiles,
   MANIFEST_PATH,
   readAttributes,
-  readText,
   RESOURCE_DIRECTORY,
 } from './androidProject';
 

@@ -1,12 +1,10 @@
 import path from 'node:path';
+import { findMatches, listFiles, readText } from '../repositoryFiles';
 import {
-  findMatches,
   KOTLIN_DIRECTORY,
-  listFiles,
   MANIFEST_PATH,
   readAttributes,
   readElements,
-  readText,
   RESOURCE_DIRECTORY,
 } from './androidProject';
 

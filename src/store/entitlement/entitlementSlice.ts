@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import {
   FREE_ENTITLEMENT,
   type Entitlement,
@@ -9,8 +10,9 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: FREE_ENTITLEMENT,
   reducers: {
-    entitlementReceived: (_state, action: PayloadAction<Entitlement>) =>
-      action.payload,
+    // An equal value keeps its identity, or every foreground would save the state.
+    entitlementReceived: (state, { payload }: PayloadAction<Entitlement>) =>
+      shallowEqual(state, payload) ? state : payload,
   },
 });
 

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { restorePurchases } from '../../store/entitlement/purchases';
+
+type RestoreControl = {
+  label: string;
+  isRestoring: boolean;
+  startRestore(): Promise<void>;
+};
+
+export function useRestore(): RestoreControl {
+  const { t } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const [isRestoring, setIsRestoring] = useState(false);
+  return {
+    label: t(isRestoring ? 'billing.restoring' : 'billing.restore'),
+    isRestoring,
+    async startRestore() {
+      setIsRestoring(true);
+      await dispatch(restorePurchases());
+      setIsRestoring(false);
+    },
+  };
+}

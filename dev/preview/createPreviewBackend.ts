@@ -1,5 +1,8 @@
 import { createBackendService } from '../../src/api/createBackendService';
-import type { BackendService } from '../../src/services/BackendService';
+import {
+  BackendError,
+  type BackendService,
+} from '../../src/services/BackendService';
 import type { FakeConnectivityService } from '../fakes/FakeConnectivityService';
 
 /** The real client, whose calls fail while the control panel says offline. */
@@ -8,10 +11,23 @@ export function createPreviewBackend(
   connectivity: FakeConnectivityService,
 ): BackendService {
   const backend = createBackendService(serverUrl);
-  return {
-    fetchBundleJson: sinceVersion =>
+
+  function requireConnection<Arguments extends unknown[], Result>(
+    method: (...args: Arguments) => Promise<Result>,
+  ): typeof method {
+    return (...args) =>
       connectivity.isOnline
-        ? backend.fetchBundleJson(sinceVersion)
-        : Promise.reject(new Error('The preview is offline')),
+        ? method(...args)
+        : Promise.reject(new BackendError('unreachable'));
+  }
+
+  return {
+    fetchBundleJson: requireConnection(backend.fetchBundleJson),
+    requestCode: requireConnection(backend.requestCode),
+    verifyCode: requireConnection(backend.verifyCode),
+    revokeToken: requireConnection(backend.revokeToken),
+    deleteAccount: requireConnection(backend.deleteAccount),
+    fetchSyncState: requireConnection(backend.fetchSyncState),
+    pushChanges: requireConnection(backend.pushChanges),
   };
 }

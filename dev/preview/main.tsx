@@ -4,6 +4,7 @@ import type { Services } from '../../src/services/Services';
 import { createAppStore } from '../../src/store/createAppStore';
 import { refreshApp } from '../../src/store/refreshApp';
 import { browserShareService } from './browserShareService';
+import { browserTokenStore } from './browserTokenStore';
 import { browserViews } from './browserViews';
 import { ControlPanel } from './ControlPanel';
 import { createBrowserSoundService } from './createBrowserSoundService';
@@ -23,6 +24,7 @@ const services: Services = {
   ),
   share: browserShareService,
   sound: createBrowserSoundService(),
+  tokenStore: browserTokenStore,
   views: browserViews,
 };
 const store = createAppStore(services);

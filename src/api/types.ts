@@ -17,3 +17,7 @@ export type SyncChanges = Schemas['SyncChanges'];
 export type SyncedAlarm = Schemas['SyncedAlarm'];
 export type SyncedReminder = Schemas['SyncedReminder'];
 export type SyncedSettings = Schemas['SyncedSettings'];
+export type SyncState = Schemas['SyncState'];
+
+export type ApiErrorCode = Schemas['ApiErrorCode'];
+export type Credentials = Schemas['VerifyResponse'];

@@ -7,6 +7,7 @@ const FORMAT_VERSION = 1;
 
 export const STORED_SLICES = [
   'userData',
+  'account',
   'entitlement',
   'preferences',
 ] as const;
@@ -33,6 +34,23 @@ export function parseStoredState(json: string): StoredState {
         deletedAlarms: z.array(getApiSchema('AlarmTombstone')),
         settings: getApiSchema('SyncedSettings'),
         reminders: z.array(getApiSchema('SyncedReminder')),
+        queue: z.record(
+          z.string(),
+          z.discriminatedUnion('isStamped', [
+            z.object({ isStamped: z.literal(true) }),
+            z.object({
+              isStamped: z.literal(false),
+              baseUpdatedAt: z.iso.datetime().nullable(),
+            }),
+          ]),
+        ),
+      }),
+      account: z.object({
+        session: z
+          .object({ email: z.string(), isExpired: z.boolean() })
+          .nullable(),
+        lastAccountId: z.string().nullable(),
+        lastSyncedAtMs: z.number().nullable(),
       }),
       entitlement: z.object({
         tier: z.enum(['free', 'pro']),

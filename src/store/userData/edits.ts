@@ -1,42 +1,46 @@
 import uuid from 'react-native-uuid';
 import type { Alarm, AlarmDraft } from '../../domain/alarms/types';
 import type { SettingName, Settings } from '../../domain/settings/settings';
+import type { SyncRecord } from '../../domain/sync/records';
 import { selectSettings } from '../selectors';
 import { toastShown } from '../toastSlice';
 import type { AppThunk } from '../types';
-import {
-  alarmDeleted,
-  alarmSaved,
-  reminderChanged,
-  settingsChanged,
-} from './userDataSlice';
+import { recordEdited } from './userDataSlice';
 
 function createTimestamp(): AppThunk<string> {
   return (_dispatch, _getState, { services }) =>
     new Date(services.clock.getNowMs()).toISOString();
 }
 
+/** Dates the edit by the device's clock, which a sync converts to the server's. */
+function editRecord(
+  collection: SyncRecord['collection'],
+  id: string,
+  fields: object,
+): AppThunk {
+  return dispatch => {
+    const value = { ...fields, updatedAt: dispatch(createTimestamp()) };
+    dispatch(recordEdited({ collection, id, value }));
+  };
+}
+
 export function createAlarm(draft: AlarmDraft): AppThunk {
   return dispatch => {
     const createdAt = dispatch(createTimestamp());
     dispatch(
-      alarmSaved({ ...draft, id: uuid.v4(), createdAt, updatedAt: createdAt }),
+      saveAlarm({ ...draft, id: uuid.v4(), createdAt, updatedAt: createdAt }),
     );
   };
 }
 
 /** Also restores an alarm that has been deleted. */
 export function saveAlarm(alarm: Alarm): AppThunk {
-  return dispatch => {
-    dispatch(alarmSaved({ ...alarm, updatedAt: dispatch(createTimestamp()) }));
-  };
+  return editRecord('alarms', alarm.id, alarm);
 }
 
 export function deleteAlarm(alarm: Alarm): AppThunk {
   return dispatch => {
-    dispatch(
-      alarmDeleted({ id: alarm.id, updatedAt: dispatch(createTimestamp()) }),
-    );
+    dispatch(editRecord('deletedAlarms', alarm.id, { id: alarm.id }));
     dispatch(toastShown({ messageKey: 'alarms.deleted', deletedAlarm: alarm }));
   };
 }
@@ -45,13 +49,7 @@ export function changeSetting<Name extends SettingName>(
   name: Name,
   value: Settings[Name],
 ): AppThunk {
-  return dispatch => {
-    dispatch(
-      settingsChanged({
-        [name]: { value, updatedAt: dispatch(createTimestamp()) },
-      }),
-    );
-  };
+  return editRecord('settings', name, { value });
 }
 
 export function toggleFavorite(exchangeId: string): AppThunk {
@@ -70,9 +68,5 @@ export function toggleFavorite(exchangeId: string): AppThunk {
 
 /** `key` is the key of a holiday or a rate decision. */
 export function setReminder(key: string, enabled: boolean): AppThunk {
-  return dispatch => {
-    dispatch(
-      reminderChanged({ key, enabled, updatedAt: dispatch(createTimestamp()) }),
-    );
-  };
+  return editRecord('reminders', key, { key, enabled });
 }

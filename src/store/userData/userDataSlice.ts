@@ -1,53 +1,40 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  AlarmTombstone,
-  SyncChanges,
-  SyncedReminder,
-  SyncedSettings,
-} from '../../api/types';
-import type { Alarm } from '../../domain/alarms/types';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { SyncChanges } from '../../api/types';
+import { mergeServerState } from '../../domain/sync/mergeServerState';
+import {
+  applyEdit,
+  stampQueue,
+  type ClockReading,
+} from '../../domain/sync/queue';
+import type { SyncRecord } from '../../domain/sync/records';
+import { EMPTY_USER_DATA } from '../../domain/sync/userData';
 
-/** Everything that can be synced. `settings` holds only the changed fields. */
-export type UserData = SyncChanges;
-
-const initialState: UserData = {
-  alarms: [],
-  deletedAlarms: [],
-  settings: {},
-  reminders: [],
-};
-
+// The domain functions compare by identity, so they get the state and not its draft.
 export const userDataSlice = createSlice({
   name: 'userData',
-  initialState,
+  initialState: EMPTY_USER_DATA,
   reducers: {
-    alarmSaved(state, { payload: alarm }: PayloadAction<Alarm>) {
-      state.alarms = [
-        ...state.alarms.filter(({ id }) => id !== alarm.id),
-        alarm,
-      ];
-      state.deletedAlarms = state.deletedAlarms.filter(
-        ({ id }) => id !== alarm.id,
-      );
-    },
-    alarmDeleted(state, { payload: tombstone }: PayloadAction<AlarmTombstone>) {
-      state.alarms = state.alarms.filter(({ id }) => id !== tombstone.id);
-      state.deletedAlarms.push(tombstone);
-    },
-    settingsChanged(state, action: PayloadAction<SyncedSettings>) {
-      Object.assign(state.settings, action.payload);
-    },
-    reminderChanged(
-      state,
-      { payload: reminder }: PayloadAction<SyncedReminder>,
-    ) {
-      state.reminders = [
-        ...state.reminders.filter(({ key }) => key !== reminder.key),
-        reminder,
-      ];
+    recordEdited: (state, action: PayloadAction<SyncRecord>) =>
+      applyEdit(original(state)!, action.payload),
+    queueStamped: (state, action: PayloadAction<ClockReading>) =>
+      stampQueue(original(state)!, action.payload),
+    serverStateReceived: (state, action: PayloadAction<SyncChanges>) =>
+      mergeServerState(original(state)!, action.payload),
+    userDataReplaced: (_state, action: PayloadAction<SyncChanges>) =>
+      mergeServerState(EMPTY_USER_DATA, action.payload),
+    tombstonesDiscarded(state) {
+      for (const { id } of state.deletedAlarms) {
+        delete state.queue[id];
+      }
+      state.deletedAlarms = [];
     },
   },
 });
 
-export const { alarmSaved, alarmDeleted, settingsChanged, reminderChanged } =
-  userDataSlice.actions;
+export const {
+  recordEdited,
+  queueStamped,
+  serverStateReceived,
+  userDataReplaced,
+  tombstonesDiscarded,
+} = userDataSlice.actions;

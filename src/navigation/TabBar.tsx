@@ -7,10 +7,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { createStylesHook } from '../theme/ThemeContext';
 import { layout, spacing } from '../theme/tokens';
@@ -30,9 +31,13 @@ export function TabBar({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: BottomTabBarProps): ReactElement | null {
   const { t } = useLocalizer();
   const styles = useStyles();
+  // On Android the bar would ride up on the keyboard; on iOS it is covered.
+  if (useIsKeyboardVisible() && Platform.OS === 'android') {
+    return null;
+  }
   return (
     <View
       style={[

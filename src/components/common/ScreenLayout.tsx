@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { layout, spacing } from '../../theme/tokens';
@@ -35,8 +35,12 @@ export function ScreenLayout({
   return (
     <View style={[styles.screen, safeArea]}>
       <ScreenBackground />
-      {/* Android does not resize an edge-to-edge window, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      {/* On Android, MainActivity shrinks the root view above the keyboard. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'ios'}
+        style={styles.column}
+      >
         {header}
         <View style={styles.body}>
           {hasOwnScroll ? (

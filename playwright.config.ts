@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/findChromium';
+
+/** Not the development port, so that tests can run beside `npm run dev`. */
+const PREVIEW_URL = 'http://localhost:4173';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: 'build/test-results',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command:
+      'npm run --silent preview -- build && npm run --silent preview -- preview',
+    url: PREVIEW_URL,
+    timeout: 180_000,
+  },
+});

@@ -1,0 +1,130 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  buildMarketSections,
+  type MarketSection,
+} from '../../domain/markets/marketSections';
+import type { ExchangeMarket } from '../../domain/schedule/types';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useOpenCount } from '../../hooks/useOpenCount';
+import { selectFavoriteMarkets } from '../../store/selectors';
+import { createStylesHook } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { Divider } from '../common/Divider';
+import { SectionHeader } from '../common/SectionHeader';
+import { ExchangeRow } from './ExchangeRow';
+
+type Props = {
+  markets: ExchangeMarket[];
+  header?: ReactElement;
+  emptyState: ReactElement;
+};
+
+/** A section's title if `market` is absent, and otherwise one of its rows. */
+type Item = { section: MarketSection; market?: ExchangeMarket };
+
+function SectionTitle({ section }: Item): ReactElement {
+  const { t } = useLocalizer();
+  const title =
+    section.id === 'favorites'
+      ? t('common.favorites')
+      : t(`regions.${section.id}`);
+  const openCount = useOpenCount(section.markets);
+  return (
+    <View style={useStyles().title}>
+      <SectionHeader
+        title={title}
+        detail={t('markets.openCount', { count: openCount })}
+      />
+    </View>
+  );
+}
+
+/** Rows are separate list items, so each draws its part of the section's card. */
+function SectionRow({ section, market }: Required<Item>): ReactElement {
+  const styles = useStyles();
+  const isFirst = market === section.markets[0];
+  const isLast = market === section.markets.at(-1);
+  return (
+    <View
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      {!isFirst && <Divider />}
+      <ExchangeRow market={market} />
+    </View>
+  );
+}
+
+function renderItem({
+  item: { section, market },
+}: ListRenderItemInfo<Item>): ReactElement {
+  return market ? (
+    <SectionRow section={section} market={market} />
+  ) : (
+    <SectionTitle section={section} />
+  );
+}
+
+export function MarketList({
+  markets,
+  header,
+  emptyState,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const favorites = useAppSelector(selectFavoriteMarkets);
+  const items = useMemo(
+    () =>
+      buildMarketSections(markets, favorites).flatMap((section): Item[] => [
+        { section },
+        ...section.markets.map(market => ({ section, market })),
+      ]),
+    [favorites, markets],
+  );
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ section, market }) => market?.exchange.id ?? section.id}
+      getItemType={({ market }) => (market ? 'row' : 'title')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  title: { paddingTop: 10, paddingBottom: spacing.sm },
+  row: {
+    // Rows overlap, or rounding to pixels would leave a seam between them.
+    marginBottom: -1,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

@@ -1,0 +1,7 @@
+import { filterOpenMarkets } from '../domain/markets/marketSections';
+import type { ExchangeMarket } from '../domain/schedule/types';
+import { useClockValue } from './useClock';
+
+export function useOpenCount(markets: ExchangeMarket[]): number {
+  return useClockValue(nowMs => filterOpenMarkets(markets, nowMs).length);
+}

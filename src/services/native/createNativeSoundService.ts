@@ -1,0 +1,38 @@
+import Sound from 'react-native-sound';
+import type { SoundService } from '../SoundService';
+
+export function createNativeSoundService(): SoundService {
+  let player: Sound | undefined;
+
+  function stopPreview(): void {
+    player?.stop().release();
+    player = undefined;
+  }
+
+  return {
+    stopPreview,
+    playPreview(sound) {
+      stopPreview();
+      return new Promise((resolve, reject) => {
+        const newPlayer = new Sound(
+          `${sound}.wav`,
+          Sound.MAIN_BUNDLE,
+          error => {
+            if (error) {
+              reject(new Error(`Sound ${sound} could not be loaded`));
+              return;
+            }
+            // Another preview can start, or the sheet close, during the load.
+            if (player === newPlayer) {
+              newPlayer.play();
+            } else {
+              newPlayer.release();
+            }
+            resolve();
+          },
+        );
+        player = newPlayer;
+      });
+    },
+  };
+}

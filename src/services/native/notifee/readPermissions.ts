@@ -1,0 +1,38 @@
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from '@notifee/react-native';
+import type { NotificationPermissions } from '../../NotificationService';
+import { ALARM_CHANNEL_PREFIX } from './toNotifeeNotification';
+
+function toStatus(
+  authorization: AuthorizationStatus,
+): NotificationPermissions['status'] {
+  if (authorization === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undetermined';
+  }
+  // Provisional authorization delivers silently, which no alarm can use.
+  return authorization === AuthorizationStatus.AUTHORIZED
+    ? 'granted'
+    : 'denied';
+}
+
+/** On iOS, Notifee answers the Android-only calls with empty values. */
+export async function readPermissions(): Promise<NotificationPermissions> {
+  const [settings, channels, powerManager] = await Promise.all([
+    notifee.getNotificationSettings(),
+    notifee.getChannels(),
+    notifee.getPowerManagerInfo(),
+  ]);
+  const isAlarmChannelBlocked = channels.some(
+    channel => channel.blocked && channel.id.startsWith(ALARM_CHANNEL_PREFIX),
+  );
+  return {
+    status: isAlarmChannelBlocked
+      ? 'denied'
+      : toStatus(settings.authorizationStatus),
+    canScheduleExactly:
+      settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+    hasPowerManager: Boolean(powerManager.activity),
+  };
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import {
+  isReminderOn,
+  type CalendarEntry,
+} from '../../domain/calendar/calendarEntries';
+import { EVE_ALERT_TIME } from '../../domain/notifications/listDueNotifications';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
+import { selectSettings } from '../../store/selectors';
+import { setReminder } from '../../store/userData/edits';
+import { AppText } from '../common/AppText';
+import { RowGroup } from '../common/RowGroup';
+import { PermissionPrompt } from '../notifications/PermissionPrompt';
+import { EntryRow } from './EntryRow';
+
+type Props = { entries: CalendarEntry[]; highlightedKey: string | undefined };
+
+export function EntryList({ entries, highlightedKey }: Props): ReactElement {
+  const { t, formatWallTime } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const prompt = usePermissionPrompt();
+
+  function changeReminder(key: string, isOn: boolean): void {
+    if (isOn) {
+      prompt.runAfterPrompt(() => dispatch(setReminder(key, true)));
+    } else {
+      dispatch(setReminder(key, false));
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {entries.map(entry => (
+          <EntryRow
+            key={entry.key}
+            entry={entry}
+            isHighlighted={entry.key === highlightedKey}
+            isReminderOn={isReminderOn(settings, entry)}
+            onChangeReminder={isOn => changeReminder(entry.key, isOn)}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="caption" color="textSecondary">
+        {t('calendar.note', { time: formatWallTime(EVE_ALERT_TIME) })}
+      </AppText>
+      <PermissionPrompt prompt={prompt} />
+    </>
+  );
+}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
@@ -13,7 +14,11 @@ const store = createAppStore(services);
 services.notifications.startListening(() => store.dispatch(refreshLocally()));
 startBackgroundRefresh(() => store.dispatch(refreshApp()));
 
-function Root() {
+function Root({ initialUrl }) {
+  useEffect(() => {
+    services.links.openLaunchUrl(initialUrl);
+  }, [initialUrl]);
+
   return <App services={services} store={store} />;
 }
 

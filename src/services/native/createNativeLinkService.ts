@@ -1,16 +1,23 @@
 import { Linking } from 'react-native';
 import type { LinkService } from '../LinkService';
+import { createUrlRelay } from './createUrlRelay';
 
-export function createNativeLinkService(): LinkService {
+export type NativeLinkService = LinkService & {
+  /** Call once per mount of the root view, with its `initialUrl` prop. */
+  openLaunchUrl(sceneUrl: string | undefined): Promise<void>;
+};
+
+export function createNativeLinkService(): NativeLinkService {
+  const relay = createUrlRelay();
+  Linking.addEventListener('url', ({ url }) => relay.emit(url));
   return {
-    subscribe(listener) {
-      // Read on each subscription: Android can start a new activity, with a new
-      // link, in a process that is already running.
-      Linking.getInitialURL().then(url => url && listener(url));
-      const subscription = Linking.addEventListener('url', ({ url }) =>
-        listener(url),
-      );
-      return () => subscription.remove();
+    subscribe: relay.subscribe,
+    async openLaunchUrl(sceneUrl) {
+      // Under iOS's scene lifecycle, `getInitialURL` never has the link.
+      const url = sceneUrl ?? (await Linking.getInitialURL());
+      if (url) {
+        relay.emit(url);
+      }
     },
   };
 }

@@ -8,7 +8,10 @@ import type { ClockService } from '../ClockService';
 import type { Services } from '../Services';
 import { createNativeBillingService } from './createNativeBillingService';
 import { createNativeConnectivityService } from './createNativeConnectivityService';
-import { createNativeLinkService } from './createNativeLinkService';
+import {
+  createNativeLinkService,
+  type NativeLinkService,
+} from './createNativeLinkService';
 import { createNativeLiveCountdownService } from './createNativeLiveCountdownService';
 import { createNativeShareService } from './createNativeShareService';
 import { createNativeSoundService } from './createNativeSoundService';
@@ -31,6 +34,7 @@ const clock: ClockService = {
 };
 
 export function createNativeServices(): Services & {
+  links: NativeLinkService;
   notifications: NotifeeService;
 } {
   const mmkv = createMMKV();

@@ -1,25 +1,22 @@
 import notifee, { type Notification } from '@notifee/react-native';
 import type { Unsubscribe } from '../../Unsubscribe';
+import { createUrlRelay } from '../createUrlRelay';
 
 export type PressRouter = {
   routePress(notification: Notification | undefined): void;
   subscribe(listener: (url: string) => void): Unsubscribe;
 };
 
-/** Holds the latest tap until navigation is ready to follow its link. */
 export function createPressRouter(): PressRouter {
+  const relay = createUrlRelay();
   const routedIds = new Set<string | undefined>();
-  let listener: ((url: string) => void) | undefined;
-  let heldUrl: string | undefined;
 
   function routePress(notification: Notification | undefined): void {
     const url = notification?.data?.url;
-    if (typeof url !== 'string') {
-      return;
+    if (typeof url === 'string') {
+      routedIds.add(notification?.id);
+      relay.emit(url);
     }
-    routedIds.add(notification?.id);
-    heldUrl = listener ? undefined : url;
-    listener?.(url);
   }
 
   /** A launch tap can also arrive as an event, and Android can replay it. */
@@ -32,16 +29,9 @@ export function createPressRouter(): PressRouter {
 
   return {
     routePress,
-    subscribe(newListener) {
-      listener = newListener;
-      if (heldUrl) {
-        newListener(heldUrl);
-        heldUrl = undefined;
-      }
+    subscribe(listener) {
       routeInitialPress();
-      return () => {
-        listener = undefined;
-      };
+      return relay.subscribe(listener);
     },
   };
 }

@@ -38,7 +38,7 @@ const answeredCases = [...schedule.markets.keys()].flatMap(exchangeId =>
 const unansweredCases = [
   { exchangeId: 'XNYS', now: expiresAt },
   { exchangeId: 'XNYS', now: expiresAt + DAY_SECONDS },
-  { exchangeId: 'XNYS', now: Date.parse('2027-03-03T14:29:59Z') / 1000 },
+  { exchangeId: 'XNYS', now: snapshot.markets[0].intervals[0].start - 1 },
   { exchangeId: 'XXXX', now: generatedAt },
 ].map(lookup => ({ ...lookup, expected: null }));
 

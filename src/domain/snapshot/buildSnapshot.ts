@@ -5,7 +5,7 @@ import { findMarkets, getPinnedMarket } from '../markets/trackedMarkets';
 import type { Schedule, StatusInterval } from '../schedule/types';
 import type { Settings } from '../settings/settings';
 import type { InstantRange } from '../time/instantRange';
-import { DAY_MS, SECOND_MS } from '../time/units';
+import { DAY_MS } from '../time/units';
 import { buildSnapshotLabels } from './buildSnapshotLabels';
 import { listStatusChanges } from './listStatusChanges';
 import {
@@ -15,18 +15,17 @@ import {
 } from './snapshotValues';
 import type { Snapshot, SnapshotInterval } from './types';
 
-/** A snapshot is rebuilt at this age, when 45 of its days remain. */
-export const SNAPSHOT_MAX_AGE_MS = DAY_MS;
-const SNAPSHOT_DURATION_MS = 45 * DAY_MS + SNAPSHOT_MAX_AGE_MS;
+/** Today, and 45 whole days after it. */
+const SNAPSHOT_DURATION_MS = 46 * DAY_MS;
 
 export type SnapshotInput = Pick<
   Settings,
   'theme' | 'mode' | 'pinnedExchangeId' | 'favoriteExchangeIds'
 > & { schedule: Schedule; localizer: Localizer };
 
-/** The time that a snapshot built at `nowMs` covers, in whole seconds. */
+/** Starts at UTC midnight, so a snapshot needs rebuilding once a day. */
 export function getSnapshotRange(nowMs: number): InstantRange {
-  const startMs = toEpochSeconds(nowMs) * SECOND_MS;
+  const startMs = nowMs - (nowMs % DAY_MS);
   return { startMs, endMs: startMs + SNAPSHOT_DURATION_MS };
 }
 
@@ -76,7 +75,7 @@ export function buildSnapshot(input: SnapshotInput, nowMs: number): Snapshot {
 
   return {
     formatVersion: 1,
-    generatedAt: toEpochSeconds(range.startMs),
+    generatedAt: toEpochSeconds(nowMs),
     expiresAt: toEpochSeconds(range.endMs),
     locale: localizer.locale,
     use24h: localizer.use24h,

@@ -76,16 +76,18 @@ export class FakeNotificationService implements NotificationService {
     return this.pending;
   }
 
-  /** Fires what is due. Without permission, a due item is dropped unseen. */
-  deliverDue(): void {
-    for (const item of this.pending.filter(
-      ({ fireAtMs }) => fireAtMs <= this.clock.getNowMs(),
-    )) {
-      this.pendingById.delete(item.id);
-      if (this.permissions.status === 'granted') {
-        this.delivered.push(item);
-      }
+  /** Fires `item`. Without permission, it is dropped unseen. */
+  deliver(item: NotificationItem): void {
+    this.pendingById.delete(item.id);
+    if (this.permissions.status === 'granted') {
+      this.delivered.push(item);
     }
+  }
+
+  deliverDue(): void {
+    this.pending
+      .filter(({ fireAtMs }) => fireAtMs <= this.clock.getNowMs())
+      .forEach(item => this.deliver(item));
   }
 
   /** Lets time pass until `nowMs`, firing what falls due. */

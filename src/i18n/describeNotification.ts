@@ -106,9 +106,13 @@ function describeDecision(
   };
 }
 
-/** "Good Friday · Closed" */
+/** "Fri 26 Mar · Good Friday · Closed" */
 function describeHoliday(localizer: Localizer, entry: HolidayEntry): string {
-  return `${localizer.getHolidayName(entry.holiday.name)} · ${describeHolidayHours(localizer, entry)}`;
+  return [
+    localizer.formatDate(entry.holiday.date),
+    localizer.getHolidayName(entry.holiday.name),
+    describeHolidayHours(localizer, entry),
+  ].join(' · ');
 }
 
 function describeDigest(
@@ -149,7 +153,7 @@ export function describeNotification(
   localizer: Localizer,
   planned: PlannedNotification,
 ): NotificationText {
-  const { t, formatDate, formatDayTime, formatTimeRange } = localizer;
+  const { t, formatDayTime, formatTimeRange } = localizer;
   const today = getZonedDate(planned.fireAtMs, localizer.timeZone);
   switch (planned.kind) {
     case 'alarm':
@@ -175,7 +179,7 @@ export function describeNotification(
         title: t(`notifications.holiday.${planned.entry.kind}`, {
           market: planned.entry.market.exchange.code,
         }),
-        body: `${formatDate(planned.entry.holiday.date)} · ${describeHoliday(localizer, planned.entry)}`,
+        body: describeHoliday(localizer, planned.entry),
       };
     case 'digest':
       return describeDigest(localizer, planned.digest, today);

@@ -2,7 +2,7 @@ import { listDecisions } from '../schedule/decisions';
 import { listTradingDays } from '../schedule/getTradingDay';
 import { listHolidayEntries } from '../schedule/holidays';
 import { listPendingShifts } from '../schedule/openingShifts';
-import { containsInstant } from '../time/instantRange';
+import { containsInstant, intersectRanges } from '../time/instantRange';
 import { DAY_MS } from '../time/units';
 import { getZonedDate } from '../time/zonedTime';
 import type { Digest, PlanInput } from './types';
@@ -22,7 +22,12 @@ export function buildDigest(
           getZonedDate(range.endMs, market.tz),
         ),
       )
-      .filter(entry => containsInstant(range, entry.affectedOpenMs)),
+      .filter(entry =>
+        intersectRanges(range, {
+          startMs: entry.affectedOpenMs,
+          endMs: entry.affectedCloseMs,
+        }),
+      ),
     opens: trackedMarkets
       .flatMap(market =>
         listTradingDays(market, range).map(day => ({

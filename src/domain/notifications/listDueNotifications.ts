@@ -10,7 +10,7 @@ import {
 } from '../settings/settings';
 import { addCalendarDays } from '../time/calendarDate';
 import { containsInstant, type InstantRange } from '../time/instantRange';
-import { DAY_MS } from '../time/units';
+import { DAY_MS, HOUR_MS } from '../time/units';
 import { getZonedDate, listZonedDates, toInstantMs } from '../time/zonedTime';
 import { buildDigest } from './buildDigest';
 import type { PlanInput, PlannedNotification } from './types';
@@ -142,7 +142,9 @@ const listDigestNotifications: NotificationSource = (input, range) => {
   if (digestTime === null) {
     return [];
   }
-  return listZonedDates(range, input.timeZone).flatMap(date => {
+  // A clock change can move the previous date's digest past midnight.
+  const searchRange = { startMs: range.startMs - HOUR_MS, endMs: range.endMs };
+  return listZonedDates(searchRange, input.timeZone).flatMap(date => {
     const fireAtMs = toInstantMs(date, digestTime, input.timeZone);
     const digest = buildDigest(input, fireAtMs);
     return digest

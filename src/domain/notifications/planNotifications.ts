@@ -40,8 +40,13 @@ export function planNotifications(
   }
   const scheduled = due.slice(0, Math.max(0, slotCount - 1));
   const firstUnscheduledMs = due[scheduled.length].fireAtMs;
+  // The limit can fall between notifications for one instant. That instant is
+  // not fully set, so the queue runs out at the one before it.
+  const lastComplete = scheduled
+    .filter(({ fireAtMs }) => fireAtMs < firstUnscheduledMs)
+    .pop();
   const reminder = planRefillReminder(
-    scheduled.at(-1)?.fireAtMs ?? firstUnscheduledMs,
+    lastComplete?.fireAtMs ?? firstUnscheduledMs,
     startMs,
   );
   return {

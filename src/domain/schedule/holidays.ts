@@ -1,12 +1,12 @@
 import type { CalendarDate } from '../time/calendarDate';
-import { getZonedDate, toInstantMs } from '../time/zonedTime';
+import { getDayRange, getZonedDate } from '../time/zonedTime';
 import {
   findRegularSession,
   getHolidayKind,
   getUsualSessions,
   type HolidayKind,
 } from './daySessions';
-import { getTradingDay } from './getTradingDay';
+import { getTradingDay, toInstantRange } from './getTradingDay';
 import type {
   ExchangeMarket,
   Market,
@@ -24,6 +24,8 @@ export type HolidayEntry = {
   tradingDay?: TradingDay;
   /** The usual opening that is affected, or the opening of an extra session. */
   affectedOpenMs: number;
+  /** The day's close, or the usual close on a full closure. */
+  affectedCloseMs: number;
 };
 
 export function getHolidayKey(exchangeId: string, date: CalendarDate): string {
@@ -38,17 +40,18 @@ export function toHolidayEntry(
     ...getUsualSessions(market, holiday.date),
     ...(holiday.sessions ?? []),
   ]);
+  const tradingDay = getTradingDay(market, holiday.date);
+  const affectedRange = regular
+    ? toInstantRange(regular, holiday.date, market.tz)
+    : getDayRange(holiday.date, market.tz);
   return {
     key: getHolidayKey(market.exchange.id, holiday.date),
     market,
     holiday,
     kind: getHolidayKind(market, holiday),
-    tradingDay: getTradingDay(market, holiday.date),
-    affectedOpenMs: toInstantMs(
-      holiday.date,
-      regular?.start ?? '00:00',
-      market.tz,
-    ),
+    tradingDay,
+    affectedOpenMs: affectedRange.startMs,
+    affectedCloseMs: (tradingDay?.regular ?? affectedRange).endMs,
   };
 }
 

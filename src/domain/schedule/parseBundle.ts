@@ -1,19 +1,12 @@
 import { getApiSchema } from '../../api/getApiSchema';
-import type { Exchange, ScheduleBundle } from '../../api/types';
+import type { ScheduleBundle } from '../../api/types';
 import { isKnownTimeZone } from '../time/utcOffset';
+import { buildSchedule } from './buildSchedule';
+import { checkMarketHours } from './checkMarketHours';
 
 const MAX_BUNDLE_LENGTH = 1_000_000;
 
-function hasOpenEndedHours(exchange: Exchange): boolean {
-  return exchange.sessions.some(
-    session => session.kind === 'regular' && !session.validThrough,
-  );
-}
-
-/**
- * Throws unless `json` is a whole bundle that this device can use. Beyond the
- * API's schema, it checks what would make the engine throw or never return.
- */
+/** Throws unless `json` is a whole bundle that this device can use. */
 export function parseBundle(json: string): ScheduleBundle {
   if (json.length > MAX_BUNDLE_LENGTH) {
     throw new RangeError(
@@ -30,12 +23,12 @@ export function parseBundle(json: string): ScheduleBundle {
       throw new RangeError(`Time zone ${tz} is unknown to this device`);
     }
   }
-  for (const exchange of bundle.exchanges) {
-    if (!hasOpenEndedHours(exchange)) {
-      throw new RangeError(
-        `Exchange ${exchange.id} has no regular session without validThrough`,
-      );
-    }
+  const { markets } = buildSchedule(bundle);
+  if (markets.size < bundle.exchanges.length) {
+    throw new RangeError('Bundle has a duplicate exchange id');
+  }
+  for (const market of markets.values()) {
+    checkMarketHours(market, bundle.generatedAt.slice(0, 10));
   }
   return bundle;
 }

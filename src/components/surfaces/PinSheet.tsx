@@ -33,7 +33,9 @@ export function PinSheet({ market, isVisible, onClose }: Props): ReactElement {
         <AppText color="textSecondary">{t('pin.body')}</AppText>
         {stepKeys.map((stepKey, index) => (
           <View key={stepKey} style={styles.step}>
-            <Tag label={`${index + 1}`} color="accent" />
+            <View style={styles.number}>
+              <Tag label={`${index + 1}`} color="accent" />
+            </View>
             <AppText style={styles.stepText}>{t(stepKey)}</AppText>
           </View>
         ))}
@@ -44,7 +46,8 @@ export function PinSheet({ market, isVisible, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  steps: { gap: spacing.md },
+  steps: { gap: spacing.md, paddingVertical: spacing.xs },
+  number: { minWidth: 24, alignItems: 'center' },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   stepText: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { selectLiveCountdownInput } from './surfaceSelectors';
 
 /**
  * An unchanged countdown is shown again after this time, since the OS may have
- * ended it. Not sooner: on Android, showing one triggers the next refresh.
+ * ended it. Not sooner, because refreshes come in bursts.
  */
 const RESHOW_INTERVAL_MS = MINUTE_MS;
 

@@ -102,7 +102,7 @@ describe('the live countdown', () => {
     expect(services.liveCountdown.countdowns).toHaveLength(5);
   });
 
-  it('is not shown again by the refresh that its own delivery causes', async () => {
+  it('is not shown again by a refresh a second later', async () => {
     const device = await launchWithCountdown();
 
     await updateAt(device, '2027-01-12T15:00:01Z');

@@ -27,7 +27,7 @@ export const surfaces = {
   },
   liveCountdown: {
     title: 'Live countdown',
-    hint: 'Keep this countdown on your lock screen',
+    hint: 'Keep it on your lock screen',
     proHint: 'On your lock screen, with Pro',
     replaceHint: 'Replaces {{market}} on your lock screen',
     blockedHint: 'Hidden until you allow notifications',

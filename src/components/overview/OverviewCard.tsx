@@ -28,14 +28,7 @@ export function OverviewCard({
       <Card style={styles.card}>
         <View style={styles.titleRow}>
           <Dot color={countdown.color} />
-          <AppText
-            variant="label"
-            color="textSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-            style={styles.title}
-          >
+          <AppText variant="label" color="textSecondary" style={styles.title}>
             {title}
           </AppText>
         </View>

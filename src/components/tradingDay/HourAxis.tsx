@@ -14,7 +14,7 @@ type Props = { hourStartsMs: number[]; width: number; metrics: GridMetrics };
 /** Within this distance the now line's label would cover an hour's label. */
 const LABEL_CLEARANCE_MS = 20 * MINUTE_MS;
 
-/** The hour labels, and their lines behind the lanes. */
+/** The hour labels, and the lines of the hours and of now behind the lanes. */
 export function HourAxis({
   hourStartsMs,
   width,
@@ -24,9 +24,9 @@ export function HourAxis({
   const styles = useStyles();
   const nowMs = useCurrentMinuteMs();
   const { range, hourHeight } = metrics;
+  const isToday = containsInstant(range, nowMs);
   const isCoveredByNow = (hourMs: number): boolean =>
-    containsInstant(range, nowMs) &&
-    Math.abs(hourMs - nowMs) < LABEL_CLEARANCE_MS;
+    isToday && Math.abs(hourMs - nowMs) < LABEL_CLEARANCE_MS;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {[...hourStartsMs, range.endMs].map(hourMs => (
@@ -52,6 +52,14 @@ export function HourAxis({
           <View style={styles.line} />
         </View>
       ))}
+      {isToday && (
+        <View
+          style={[
+            styles.nowLine,
+            { top: getOffsetY(metrics, nowMs) - 1, left: width / 2 },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -65,4 +73,10 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
   },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
+  nowLine: {
+    position: 'absolute',
+    right: 0,
+    height: 2,
+    backgroundColor: colors.textPrimary,
+  },
 }));

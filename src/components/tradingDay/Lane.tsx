@@ -34,12 +34,7 @@ export function Lane({
         style={size}
       >
         {lane.bars.map((bar, index) => (
-          <SessionBar
-            key={index}
-            bar={bar}
-            isFutures={lane.kind === 'futures'}
-            metrics={metrics}
-          />
+          <SessionBar key={index} bar={bar} lane={lane} metrics={metrics} />
         ))}
       </Touchable>
     );

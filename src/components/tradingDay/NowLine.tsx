@@ -4,6 +4,7 @@ import { containsInstant } from '../../domain/time/instantRange';
 import { getOffsetY } from '../../domain/timeline/layoutTimeline';
 import { useCurrentMinuteMs } from '../../hooks/useClock';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { applyOpacity } from '../../theme/theme';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -13,6 +14,7 @@ type Props = { axisWidth: number; metrics: GridMetrics };
 
 const LABEL_MARGIN = 3;
 
+/** The current time, and the part of its line that lies over the lanes. */
 export function NowLine({ axisWidth, metrics }: Props): ReactElement | null {
   const { t, formatTime } = useLocalizer();
   const styles = useStyles();
@@ -65,5 +67,10 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.textPrimary,
   },
   time: { fontWeight: '600' },
-  line: { flex: 1, height: 1.5, backgroundColor: colors.textPrimary },
+  // Translucent, so that the text it crosses stays legible.
+  line: {
+    flex: 1,
+    height: 1,
+    backgroundColor: applyOpacity(colors.textPrimary, 0.3),
+  },
 }));

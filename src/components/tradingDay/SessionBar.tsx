@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getBarFrame } from '../../domain/timeline/layoutTimeline';
-import type { TimelineBar } from '../../domain/timeline/types';
+import type { SessionLane, TimelineBar } from '../../domain/timeline/types';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { applyOpacity, type ColorName } from '../../theme/theme';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
 import { BarCaption } from './BarCaption';
-import { getBarName } from './describeTimeline';
+import { getBarCaption } from './describeTimeline';
 import type { GridMetrics } from './gridMetrics';
 import { LaneText } from './LaneText';
 
-type Props = { bar: TimelineBar; isFutures: boolean; metrics: GridMetrics };
+type Props = { bar: TimelineBar; lane: SessionLane; metrics: GridMetrics };
 
 const PADDING = 4;
 const TINT_OPACITY = 0.28;
@@ -27,14 +27,15 @@ const TEXT_COLORS = {
   closed: 'textSecondary',
 } as const satisfies Record<string, ColorName>;
 
-export function SessionBar({ bar, isFutures, metrics }: Props): ReactElement {
+export function SessionBar({ bar, lane, metrics }: Props): ReactElement {
   const localizer = useLocalizer();
   const styles = useStyles();
   const { top, height, hasStart, hasEnd } = getBarFrame(metrics, bar);
   const { status } = bar;
-  const variant = isFutures && status === 'open' ? 'futures' : status;
+  const variant =
+    lane.kind === 'futures' && status === 'open' ? 'futures' : status;
   const color = TEXT_COLORS[variant];
-  const name = getBarName(localizer, bar);
+  const caption = getBarCaption(localizer, lane, bar);
 
   // Where two sessions meet, only one of them shows the time.
   const timeCapacity = Math.floor((height - PADDING) / metrics.timeHeight);
@@ -53,11 +54,11 @@ export function SessionBar({ bar, isFutures, metrics }: Props): ReactElement {
     return <LaneText text={text} color={color} canWrap />;
   }
 
-  function renderName(): ReactElement {
+  function renderCaption(): ReactElement {
     if (captionHeight >= MIN_CAPTION_LINES * metrics.lineHeight) {
       return (
         <BarCaption
-          text={name}
+          text={caption}
           color={color}
           top={top + startHeight}
           height={captionHeight}
@@ -68,7 +69,7 @@ export function SessionBar({ bar, isFutures, metrics }: Props): ReactElement {
     return (
       <View style={styles.spacer}>
         {status === 'lunch' && captionHeight >= metrics.lineHeight && (
-          <LaneText text={name} color={color} />
+          <LaneText text={caption} color={color} />
         )}
       </View>
     );
@@ -93,7 +94,7 @@ export function SessionBar({ bar, isFutures, metrics }: Props): ReactElement {
         ]}
       >
         {showsStart && renderTime(bar.startMs)}
-        {renderName()}
+        {renderCaption()}
         {showsEnd && renderTime(bar.endMs)}
       </View>
     </View>

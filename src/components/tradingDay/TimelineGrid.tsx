@@ -108,6 +108,7 @@ export function TimelineGrid({ timeline, corner }: Props): ReactElement {
           />
           <LaneList
             horizontal
+            style={{ height: metrics.height }}
             data={lanes}
             extraData={metrics}
             keyExtractor={({ key }) => key}

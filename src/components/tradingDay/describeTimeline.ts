@@ -10,7 +10,7 @@ import { describeAlarm } from '../../i18n/describeAlarm';
 import { qualifyDecisionTime } from '../../i18n/describeCalendarEvent';
 
 /** "Pre-market", "Half day" or "Closed for Good Friday" */
-export function getBarName(
+function getBarName(
   { t, getHolidayName }: Localizer,
   { holiday, phase }: TimelineBar,
 ): string {
@@ -22,21 +22,36 @@ export function getBarName(
     : t(`holidayKinds.${holiday.kind}`);
 }
 
+function getLaneTitle({ t }: Localizer, lane: SessionLane): string {
+  return lane.kind === 'market'
+    ? lane.market.exchange.code
+    : t('futures.title');
+}
+
+/** Usual hours carry the lane's title: "Open" would read as the status now. */
+export function getBarCaption(
+  localizer: Localizer,
+  lane: SessionLane,
+  bar: TimelineBar,
+): string {
+  return bar.status === 'open' && (!bar.holiday || lane.kind === 'futures')
+    ? getLaneTitle(localizer, lane)
+    : getBarName(localizer, bar);
+}
+
 /** "LSE, Pre-open 07:50–08:00, Open 08:00–16:30". Names days other than `date`. */
 export function describeSessionLane(
   localizer: Localizer,
   lane: SessionLane,
   date: CalendarDate,
 ): string {
-  const { t, formatDayTime } = localizer;
+  const { formatDayTime } = localizer;
   const barTexts = lane.bars.map(bar =>
     bar.status === 'closed'
       ? getBarName(localizer, bar)
       : `${getBarName(localizer, bar)} ${formatDayTime(bar.startMs, date)}–${formatDayTime(bar.endMs, date)}`,
   );
-  const title =
-    lane.kind === 'market' ? lane.market.exchange.code : t('futures.title');
-  return [title, ...barTexts].join(', ');
+  return [getLaneTitle(localizer, lane), ...barTexts].join(', ');
 }
 
 /** `title` is short enough for a lane; `label` is for a screen reader. */

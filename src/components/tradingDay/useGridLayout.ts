@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import {
+  getLaneWidth,
   layoutTimeline,
   type LaneLayout,
 } from '../../domain/timeline/layoutTimeline';
@@ -17,7 +18,6 @@ type GridLayout = {
   metrics: GridMetrics;
 };
 
-/** Lanes share the width of `viewport`, down to a minimum that scrolls. */
 export function useGridLayout(
   timeline: Timeline,
   viewport: ViewportSize,
@@ -37,9 +37,10 @@ export function useGridLayout(
       markerHeight,
     );
     const columnCount = lanes.reduce((sum, lane) => sum + lane.columnCount, 0);
-    const laneWidth = Math.max(
+    const laneWidth = getLaneWidth(
+      viewport.width - axisWidth,
+      columnCount,
       GRID.minLaneWidth * zoom,
-      Math.floor((viewport.width - axisWidth) / columnCount),
     );
     return {
       lanes,

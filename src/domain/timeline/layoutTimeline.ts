@@ -90,6 +90,23 @@ export function stackMarkers(
   });
 }
 
+/**
+ * Columns share `availableWidth` if they fit. Otherwise the last visible one is
+ * cut in half, which shows that the lanes scroll.
+ */
+export function getLaneWidth(
+  availableWidth: number,
+  columnCount: number,
+  minWidth: number,
+): number {
+  const capacity = availableWidth / minWidth;
+  const visibleCount =
+    columnCount <= capacity
+      ? columnCount
+      : Math.max(1, Math.round(capacity) - 0.5);
+  return Math.max(minWidth, Math.floor(availableWidth / visibleCount));
+}
+
 export function layoutTimeline(
   { range, lanes }: Timeline,
   hourHeight: number,

@@ -22,7 +22,8 @@ export function LegalDocument({
 }: Props): ReactElement {
   return (
     <ScreenLayout header={<NavigationHeader exit="back" title={title} />}>
-      <Card isHighlighted>
+      {/* Focusable, or a keyboard could not scroll a page without controls. */}
+      <Card isHighlighted tabIndex={0}>
         <ListRow icon={icon} title={summary} subtitle={introduction} />
       </Card>
       {children}

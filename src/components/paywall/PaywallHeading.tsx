@@ -20,7 +20,7 @@ export function PaywallHeading({ icon, title, body }: Props): ReactElement {
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.body}>
         {body}
       </AppText>
     </View>
@@ -30,4 +30,5 @@ export function PaywallHeading({ icon, title, body }: Props): ReactElement {
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
   title: { marginTop: spacing.xs },
+  body: { maxWidth: 320 },
 });

@@ -27,7 +27,7 @@ export const pro = {
   },
   paywall: {
     reasons: {
-      upgrade: 'Never miss a bell, on any market.',
+      upgrade: 'Every bell, on every market.',
       alarmLimit: 'You’ve used your {{limit}} free alarms.',
       theme: 'That theme comes with Pro.',
       digest: 'The morning digest comes with Pro.',
@@ -151,17 +151,17 @@ export const pro = {
     },
     account: {
       title: 'If you sign in',
-      body: 'The server holds these, and nothing else about you:',
+      body: 'The server holds only this about you:',
       identity:
-        'A random account number and a one-way fingerprint of your e-mail address. The address itself is not stored; the mail service sees it to deliver your code.',
+        'A random account number and a one-way hash (a scrambled form) of your e-mail address. The address itself is not stored; the mail service sees it to deliver your code.',
       records:
         'Your alarms, settings, favorites and reminders, the IDs of deleted alarms, and when each was created or changed.',
       sessions:
-        'A fingerprint of each sign-in and its expiry date, until you sign out or leave it unused for 90 days.',
+        'A hash of each sign-in and its expiry date, until you sign out or leave it unused for 90 days.',
       codes:
-        'A fingerprint of your sign-in code and the number of tries, until you use it or up to an hour after it expires.',
+        'A hash of your sign-in code and the number of tries, until you use it or up to an hour after it expires.',
       counters:
-        'Counts of sign-in requests, under fingerprints of your e-mail and IP addresses, for about a day. They limit abuse.',
+        'Counts of sign-in requests, under hashes of your e-mail and IP addresses, for about a day. They limit abuse.',
     },
     logs: {
       title: 'Server logs',

@@ -1,12 +1,33 @@
 import bundle from '../../src/assets/schedule-bundle.json';
-import { refreshApp } from '../../src/store/refreshApp';
-import {
-  changeSetting,
-  createAlarm,
-  setReminder,
-} from '../../src/store/userData/edits';
-import { createTestDevice } from '../createTestDevice';
+import { refreshDeviceState } from '../../src/store/device/refreshDeviceState';
+import { replanNotifications } from '../../src/store/notifications/replanNotifications';
+import { STATE_KEY } from '../../src/store/persistence/storageKeys';
+import { serializeState } from '../../src/store/persistence/storedState';
+import { changeSetting, createAlarm } from '../../src/store/userData/edits';
+import { createTestDevice, restartDevice } from '../createTestDevice';
 import { formatNotification } from './listExpectedNotifications';
+
+/** The part of a launch that concerns notifications. */
+export async function launchApp({ store }) {
+  store.dispatch(refreshDeviceState());
+  await store.dispatch(replanNotifications());
+}
+
+/** Written to storage at once, since toggling each would replan each time. */
+function storeHolidayReminders({ services, store }, exchangeIds) {
+  const state = store.getState();
+  const reminders = bundle.holidays
+    .filter(({ exchangeId }) => exchangeIds.includes(exchangeId))
+    .map(({ exchangeId, date }) => ({
+      key: `holiday:${exchangeId}:${date}`,
+      enabled: true,
+      updatedAt: '2026-12-01T00:00:00.000Z',
+    }));
+  services.storage.setString(
+    STATE_KEY,
+    serializeState({ ...state, userData: { ...state.userData, reminders } }),
+  );
+}
 
 /** A Pro user's device, with every alert and holiday reminder turned on. */
 export async function setUpDevice({ alarms, trackedIds, digestTime, stays }) {
@@ -19,17 +40,12 @@ export async function setUpDevice({ alarms, trackedIds, digestTime, stays }) {
     changeSetting('overlapAlerts', true),
     changeSetting('cbAlerts', true),
     changeSetting('digestTime', digestTime),
-    ...bundle.holidays
-      .filter(
-        ({ exchangeId, date }) =>
-          trackedIds.includes(exchangeId) && date >= '2027',
-      )
-      .map(({ exchangeId, date }) =>
-        setReminder(`holiday:${exchangeId}:${date}`, true),
-      ),
   ].forEach(action => device.store.dispatch(action));
-  await device.store.dispatch(refreshApp());
-  return device;
+  await launchApp(device);
+  storeHolidayReminders(device, trackedIds);
+  const restartedDevice = restartDevice(device);
+  await launchApp(restartedDevice);
+  return restartedDevice;
 }
 
 /** The link's path, or for a DST alert its direction and markets. */

@@ -1,9 +1,13 @@
+import { getOrCreate } from '../getOrCreate';
 import { containsInstant, type InstantRange } from './instantRange';
 import { DAY_MS, MINUTE_MS } from './units';
 import { getUtcOffsetMs } from './utcOffset';
 
 /** No zone changes its clocks twice within this time. */
 const SEARCH_STEP_MS = 14 * DAY_MS;
+
+/** By zone and step. A bisection costs about ten zone conversions. */
+const clockChangeCache = new Map<string, number>();
 
 /** Both bounds are whole minutes, with different offsets. */
 function bisectClockChange(range: InstantRange, timeZone: string): number {
@@ -36,7 +40,11 @@ export function findClockChanges(
   ) {
     const endMs = startMs + SEARCH_STEP_MS;
     if (getUtcOffsetMs(startMs, timeZone) !== getUtcOffsetMs(endMs, timeZone)) {
-      changes.push(bisectClockChange({ startMs, endMs }, timeZone));
+      changes.push(
+        getOrCreate(clockChangeCache, `${timeZone} ${startMs}`, () =>
+          bisectClockChange({ startMs, endMs }, timeZone),
+        ),
+      );
     }
   }
   return changes.filter(changeMs => containsInstant(range, changeMs));

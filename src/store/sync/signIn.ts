@@ -1,5 +1,6 @@
 import type { Credentials } from '../../api/types';
 import { hasUserContent } from '../../domain/sync/userData';
+import { toastDismissed } from '../toastSlice';
 import type { AppThunk, RootState } from '../types';
 import {
   tombstonesDiscarded,
@@ -41,5 +42,7 @@ export function signIn(
         dispatch(tombstonesDiscarded());
       }
       dispatch(signedIn({ email, accountId }));
+      // It may still say that the user is signed out.
+      dispatch(toastDismissed());
     });
 }

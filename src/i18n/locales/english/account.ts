@@ -29,7 +29,7 @@ export const account = {
   account: {
     title: 'Account',
     signInHint: 'The same alarms on all your devices',
-    expired: 'You were signed out. Sign in again to keep syncing.',
+    expired: 'Your sign-in has expired. Sign in again to keep syncing.',
     syncNow: 'Sync now',
     signOut: 'Sign out',
     signOutHint: 'Your alarms stay on this phone',

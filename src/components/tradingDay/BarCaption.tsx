@@ -14,13 +14,16 @@ type Props = {
   metrics: GridMetrics;
 };
 
+/** A shorter stretch, in line heights, would cut most captions. */
+export const MIN_CAPTION_LINES = 6;
+
 /** Runs down a bar, and stays in the middle of the part that is on screen. */
 export function BarCaption({
   text,
   color,
   top,
   height,
-  metrics: { scrollY, viewportHeight },
+  metrics: { scrollY, viewportHeight, lineHeight },
 }: Props): ReactElement {
   const positionStyle = useAnimatedStyle(() => {
     const visibleTop = clamp(scrollY.value - top, 0, height);
@@ -29,10 +32,14 @@ export function BarCaption({
       0,
       height,
     );
+    const spareLines =
+      (visibleBottom - visibleTop) / lineHeight - MIN_CAPTION_LINES;
     return {
+      // Fades out before the edge of the viewport cuts it.
+      opacity: clamp(spareLines + 1, 0, 1),
       transform: [{ translateY: (visibleTop + visibleBottom - height) / 2 }],
     };
-  }, [scrollY, viewportHeight, top, height]);
+  }, [scrollY, viewportHeight, lineHeight, top, height]);
   return (
     <View style={styles.clip}>
       <Animated.View style={[{ width: height }, positionStyle]}>

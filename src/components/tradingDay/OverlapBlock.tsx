@@ -48,5 +48,5 @@ export function OverlapBlock({ overlap, metrics }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, justifyContent: 'center' },
+  name: { flex: 1, justifyContent: 'center', paddingHorizontal: 3 },
 });

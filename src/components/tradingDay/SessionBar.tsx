@@ -6,7 +6,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { applyOpacity, type ColorName } from '../../theme/theme';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { radius } from '../../theme/tokens';
-import { BarCaption } from './BarCaption';
+import { BarCaption, MIN_CAPTION_LINES } from './BarCaption';
 import { getBarCaption } from './describeTimeline';
 import type { GridMetrics } from './gridMetrics';
 import { LaneText } from './LaneText';
@@ -15,8 +15,6 @@ type Props = { bar: TimelineBar; lane: SessionLane; metrics: GridMetrics };
 
 const PADDING = 4;
 const TINT_OPACITY = 0.28;
-/** A shorter stretch, in line heights, would truncate most captions. */
-const MIN_CAPTION_LINES = 5;
 
 const TEXT_COLORS = {
   open: 'background',

@@ -33,6 +33,9 @@ type Props = {
   corner: ReactNode;
 };
 
+/** Room for the first hour label, which straddles the top of the day. */
+const TOP_MARGIN = spacing.lg;
+
 const LaneList = Animated.createAnimatedComponent(FlashList<LaneLayout>);
 
 /**
@@ -44,7 +47,7 @@ export function TimelineGrid({ timeline, corner }: Props): ReactElement {
   const { getNowMs } = useTickSource();
   const scrollView = useRef<Animated.ScrollView>(null);
   const scrollX = useSharedValue(0);
-  const scrollY = useSharedValue(0);
+  const scrollY = useSharedValue(-TOP_MARGIN);
   const [viewport, setViewport] = useState<ViewportSize>({
     width: 0,
     height: 0,
@@ -58,7 +61,7 @@ export function TimelineGrid({ timeline, corner }: Props): ReactElement {
     scrollX.value = event.contentOffset.x;
   });
   const trackScrollY = useAnimatedScrollHandler(event => {
-    scrollY.value = event.contentOffset.y;
+    scrollY.value = event.contentOffset.y - TOP_MARGIN;
   });
 
   const scrollToStart = useEffectEvent(() =>
@@ -133,5 +136,5 @@ const useStyles = createStylesHook(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  day: { marginTop: spacing.lg },
+  day: { marginTop: TOP_MARGIN },
 }));

@@ -22,5 +22,6 @@ export type GridMetrics = TimeScale & {
   /** A 12-hour time wraps onto a second line. */
   timeHeight: number;
   viewportHeight: number;
+  /** The top of the viewport, measured from the start of the day. */
   scrollY: SharedValue<number>;
 };

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { findMatches, listFiles, readText } from '../repositoryFiles';
+import { findMatches, hasFile, listFiles, readText } from '../repositoryFiles';
 import {
   KOTLIN_DIRECTORY,
   MANIFEST_PATH,
@@ -114,4 +114,10 @@ test('only the release key signs a release build', () => {
   expect(findMatches(buildScript, /signingConfigs\.(\w+)/g)).toEqual([
     'release',
   ]);
+});
+
+test('the ProGuard file that the release build names exists', () => {
+  const fileNames = findMatches(buildScript, /"([\w-]+\.pro)"/g);
+
+  expect(fileNames.map(name => hasFile(`android/app/${name}`))).toEqual([true]);
 });

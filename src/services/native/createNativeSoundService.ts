@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import type { SoundService } from '../SoundService';
 
@@ -13,7 +14,12 @@ export function createNativeSoundService(): SoundService {
     stopPreview,
     playPreview(sound) {
       stopPreview();
+      if (Platform.OS === 'ios') {
+        // The default category stops the audio of other apps.
+        Sound.setCategory('Ambient');
+      }
       return new Promise((resolve, reject) => {
+        // On Android, the library drops the extension and looks in res/raw.
         const newPlayer = new Sound(
           `${sound}.wav`,
           Sound.MAIN_BUNDLE,

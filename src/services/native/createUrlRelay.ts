@@ -23,7 +23,10 @@ export function createUrlRelay(): UrlRelay {
         emit(heldUrl);
       }
       return () => {
-        listener = undefined;
+        // A recreated Android activity can subscribe before the old one leaves.
+        if (listener === newListener) {
+          listener = undefined;
+        }
       };
     },
   };

@@ -55,21 +55,28 @@ async function scheduleItems(items: NotificationItem[]): Promise<string[]> {
 
 export function createNotifeeService(): NotifeeService {
   const pressRouter = createPressRouter();
+  // Android resolves a cancellation before it deletes the database rows. If the
+  // next plan saw such a row as pending, it would not set that alarm again.
+  const cancelledIds = new Set<string>();
   return {
     getPermissions: readPermissions,
     async requestPermission() {
       await notifee.requestPermission({ badge: false });
     },
     openSystemSettings: page => SETTINGS_OPENERS[page](),
-    schedule: scheduleItems,
+    schedule(items) {
+      items.forEach(({ id }) => cancelledIds.delete(id));
+      return scheduleItems(items);
+    },
     async cancel(ids) {
-      await Promise.all(ids.map(id => notifee.cancelTriggerNotification(id)));
+      await notifee.cancelTriggerNotifications(ids);
+      ids.forEach(id => cancelledIds.add(id));
     },
     async getPending() {
       const triggers = await notifee.getTriggerNotifications();
-      return triggers.flatMap(
-        ({ notification }) => readNotificationItem(notification) ?? [],
-      );
+      return triggers
+        .flatMap(({ notification }) => readNotificationItem(notification) ?? [])
+        .filter(({ id }) => !cancelledIds.has(id));
     },
     subscribeToPresses: pressRouter.subscribe,
 

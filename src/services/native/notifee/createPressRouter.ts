@@ -1,4 +1,5 @@
 import notifee, { type Notification } from '@notifee/react-native';
+import { SECOND_MS } from '../../../domain/time/units';
 import type { Unsubscribe } from '../../Unsubscribe';
 import { createUrlRelay } from '../createUrlRelay';
 
@@ -7,22 +8,28 @@ export type PressRouter = {
   subscribe(listener: (url: string) => void): Unsubscribe;
 };
 
+/** Notifee delays the event of a launch tap by up to a second. */
+const DUPLICATE_WINDOW_MS = 3 * SECOND_MS;
+
+/** A launch tap can be both the initial notification and an event, in either order. */
 export function createPressRouter(): PressRouter {
   const relay = createUrlRelay();
-  const routedIds = new Set<string | undefined>();
+  const routedAtMsById = new Map<string | undefined, number>();
 
   function routePress(notification: Notification | undefined): void {
     const url = notification?.data?.url;
-    if (typeof url === 'string') {
-      routedIds.add(notification?.id);
+    const routedAtMs = routedAtMsById.get(notification?.id) ?? -Infinity;
+    const isDuplicate = Math.abs(Date.now() - routedAtMs) < DUPLICATE_WINDOW_MS;
+    if (typeof url === 'string' && !isDuplicate) {
+      routedAtMsById.set(notification?.id, Date.now());
       relay.emit(url);
     }
   }
 
-  /** A launch tap can also arrive as an event, and Android can replay it. */
+  /** Android reports the latest tap, however old, as the initial notification. */
   async function routeInitialPress(): Promise<void> {
     const initial = await notifee.getInitialNotification();
-    if (initial && !routedIds.has(initial.notification.id)) {
+    if (initial && !routedAtMsById.has(initial.notification.id)) {
       routePress(initial.notification);
     }
   }

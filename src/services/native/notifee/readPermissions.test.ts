@@ -1,0 +1,68 @@
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from '@notifee/react-native';
+import { readPermissions } from './readPermissions';
+
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+
+function readWith({
+  authorizationStatus = AuthorizationStatus.AUTHORIZED,
+  alarm = AndroidNotificationSetting.ENABLED,
+  channels = [],
+  activity = null,
+}) {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus,
+    android: { alarm },
+  });
+  notifee.getChannels.mockResolvedValue(channels);
+  notifee.getPowerManagerInfo.mockResolvedValue({ activity });
+  return readPermissions();
+}
+
+it.each([
+  ['AUTHORIZED', 'granted'],
+  ['DENIED', 'denied'],
+  ['NOT_DETERMINED', 'undetermined'],
+  ['PROVISIONAL', 'denied'],
+])('reports %s as %s', async (name, expectedStatus) => {
+  const { status } = await readWith({
+    authorizationStatus: AuthorizationStatus[name],
+  });
+
+  expect(status).toBe(expectedStatus);
+});
+
+it.each([
+  ['alarm-bell-v1', 'denied'],
+  ['alerts-v1', 'granted'],
+])('reports the blocked channel %s as %s', async (id, expectedStatus) => {
+  const { status } = await readWith({ channels: [{ id, blocked: true }] });
+
+  expect(status).toBe(expectedStatus);
+});
+
+it.each([
+  ['ENABLED', true],
+  ['NOT_SUPPORTED', true],
+  ['DISABLED', false],
+])('reports the alarm setting %s as exact: %s', async (name, expected) => {
+  const { canScheduleExactly } = await readWith({
+    alarm: AndroidNotificationSetting[name],
+  });
+
+  expect(canScheduleExactly).toBe(expected);
+});
+
+it.each([
+  ['BatteryActivity', true],
+  [null, false],
+])(
+  'reports the activity %s as a power manager: %s',
+  async (activity, expected) => {
+    expect((await readWith({ activity })).hasPowerManager).toBe(expected);
+  },
+);

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Platform, StatusBar, useColorScheme } from 'react-native';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import { selectSettings } from '../store/selectors';
@@ -19,9 +19,12 @@ export function ThemeProvider({ children }: Props): ReactElement {
 
   return (
     <ThemeContext value={getTheme(themeId, scheme)}>
-      <StatusBar
-        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
+      {/* On iOS the status bar follows `appearance.setMode`. */}
+      {Platform.OS === 'android' && (
+        <StatusBar
+          barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+        />
+      )}
       {children}
     </ThemeContext>
   );

@@ -48,6 +48,7 @@ export function ShareCard({
   return (
     <View
       ref={viewRef}
+      testID="share-card"
       aria-hidden
       collapsable={false}
       onLayout={() => viewRef.current && onReady(viewRef.current)}

@@ -105,7 +105,7 @@ describe('buildSnapshot', () => {
     const { colors } = createTestSnapshot(NOW_MS);
 
     expect([colors.light.accent, colors.dark.accent]).toEqual([
-      '#7F5C00',
+      '#775600',
       '#D6A832',
     ]);
   });

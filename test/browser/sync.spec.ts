@@ -3,16 +3,16 @@ import { expect, test as base } from '@playwright/test';
 import { startServer } from './startServer';
 
 const test = base.extend({
-  server: async ({ baseURL }, use) => {
+  server: async ({ baseURL }, provideFixture) => {
     const server = await startServer(baseURL);
-    await use(server);
+    await provideFixture(server);
     await server.stop();
   },
   /** Opens a signed-in Pro device that shares nothing with the others but the server. */
-  openDevice: async ({ browser, server }, use) => {
+  openDevice: async ({ browser, server }, provideFixture) => {
     const email = `${randomUUID()}@example.com`;
     const contexts = [];
-    await use(async (parameters = {}, onRequest = () => {}) => {
+    await provideFixture(async (parameters = {}, onRequest = () => {}) => {
       const context = await browser.newContext();
       contexts.push(context);
       context.on('request', onRequest);

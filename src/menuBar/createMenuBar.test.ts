@@ -40,12 +40,35 @@ describe('the schedule', () => {
   });
 
   it('is not rebuilt or fetched a minute later', async () => {
+    host.responses['/bundle'] = { status: 204 };
     const menuBar = await launchMenuBar();
 
     host.device.nowMs += MINUTE_MS;
     await menuBar.refresh();
 
     expect([host.snapshotCount, host.requests.length]).toEqual([1, 1]);
+  });
+
+  it('is fetched a minute later when no response arrived', async () => {
+    const menuBar = await launchMenuBar();
+
+    serveBundle(999, { code: 'NEW' });
+    host.device.nowMs += MINUTE_MS;
+    await menuBar.refresh();
+
+    expect(host.snapshot.markets[0].code).toBe('NEW');
+  });
+
+  it.each([
+    ['a sleep past its expiry', '2027-04-01T08:00:00Z', '2027-05-17T00:00:00Z'],
+    ['the clock is set back', '2027-01-05T08:00:00Z', '2027-02-20T00:00:00Z'],
+  ])('is rebuilt offline after %s', async (_name, now, expiresAt) => {
+    const menuBar = await launchMenuBar();
+
+    host.device.nowMs = Date.parse(now);
+    await menuBar.refresh();
+
+    expect(host.snapshot.expiresAt).toBe(Date.parse(expiresAt) / 1000);
   });
 
   it('is rebuilt and fetched on the next day', async () => {
@@ -140,7 +163,7 @@ describe('a signed-in account', () => {
     expect([host.token, host.panel.email, host.panel.error]).toEqual([
       null,
       undefined,
-      'You were signed out. Sign in again to keep syncing.',
+      'Your sign-in has expired. Sign in again to keep syncing.',
     ]);
   });
 

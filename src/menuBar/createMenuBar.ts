@@ -30,10 +30,16 @@ export function createMenuBar(host: MenuBarHost): MenuBarCommands {
   async function refresh(): Promise<void> {
     present(signInState);
     const { nowMs } = readDevice(host);
-    if (Math.abs(nowMs - fetchedAtMs) >= FETCH_INTERVAL_MS) {
-      fetchedAtMs = nowMs;
-      await scheduleSource.fetchBundle();
+    if (Math.abs(nowMs - fetchedAtMs) < FETCH_INTERVAL_MS) {
+      return;
+    }
+    fetchedAtMs = nowMs;
+    const hasResponse = await scheduleSource.fetchBundle();
+    if (hasResponse) {
       await refreshSettings();
+    } else {
+      // At login and after sleep the network is often still down, so the next call retries.
+      fetchedAtMs = -Infinity;
     }
   }
 

@@ -3,15 +3,18 @@ import { builtInBundle } from '../domain/schedule/builtInBundle';
 import { parseBundle } from '../domain/schedule/parseBundle';
 import type { Schedule } from '../domain/schedule/types';
 import { parseOrIgnore } from './parseOrIgnore';
-import { sendRequest } from './sendRequest';
+import { NO_RESPONSE_STATUS, sendRequest } from './sendRequest';
 import type { MenuBarHost } from './types';
 
 const BUNDLE_KEY = 'bundle';
 
 export type ScheduleSource = {
   getSchedule(): Schedule;
-  /** Adopts a newer valid bundle. On any failure the present one stays. */
-  fetchBundle(): Promise<void>;
+  /**
+   * Adopts a newer valid bundle; on any failure the present one stays.
+   * Resolves to false when no response arrives.
+   */
+  fetchBundle(): Promise<boolean>;
 };
 
 export function createScheduleSource(host: MenuBarHost): ScheduleSource {
@@ -39,6 +42,7 @@ export function createScheduleSource(host: MenuBarHost): ScheduleSource {
       if (status === 200 && adoptBundle(body)) {
         host.writeValue(BUNDLE_KEY, body);
       }
+      return status !== NO_RESPONSE_STATUS;
     },
   };
 }

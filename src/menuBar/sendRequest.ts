@@ -1,5 +1,7 @@
 import type { HostRequest, MenuBarHost } from './types';
 
+export const NO_RESPONSE_STATUS = 0;
+
 export type HostResponse = { status: number; body: string };
 
 type RequestOptions = { token?: string; body?: object };

@@ -108,7 +108,8 @@ describe('for any alarms, alerts, zone and start time', () => {
       fc.property(inputs, instants, (input, startMs) =>
         predicate(planNotifications(input, startMs, 60), input, startMs),
       ),
-      { seed: 4, numRuns: 50 },
+      // Shrinking a failure with 150 alarms takes minutes.
+      { seed: 4, numRuns: 50, endOnFailure: true },
     );
   }
 

@@ -40,8 +40,8 @@ export function createSpanishTranslation(): Translation {
       daysAndHours: '{{days}}d {{hours}}h',
       hoursAndMinutes: '{{hours}} h {{minutes}} min',
       minutesShort: '{{minutes}} min',
-      hours_one: '{{count}} hora',
-      hours_other: '{{count}} horas',
+      hours_one: '{{count}} hora',
+      hours_other: '{{count}} horas',
       minutes_one: '{{count}} minuto',
       minutes_other: '{{count}} minutos',
       yourTime: '{{time}} en tu hora',
@@ -146,15 +146,14 @@ export function createSpanishTranslation(): Translation {
       removeFavorite: 'Quitar de favoritos',
       share: 'Compartir',
       shareFailed: 'No se pudo compartir la tarjeta. Reinténtalo.',
-      regular: 'Sesión regular',
+      regular: 'Regular',
       lunchBreak: 'Pausa de mediodía',
       nextPhase: 'Después: {{phase}} ({{time}})',
       unconfirmed:
         'Horario sin confirmar: {{market}} solo ha publicado su calendario hasta el {{date}}.',
       shiftTitle: 'Cambio de hora el {{date}}',
-      shiftEarlier: 'Apertura desde el {{date}}: {{time}}, {{duration}} antes',
-      shiftLater:
-        'Apertura desde el {{date}}: {{time}}, {{duration}} más tarde',
+      shiftEarlier: 'Desde el {{date}} abre {{duration}} antes ({{time}})',
+      shiftLater: 'Desde el {{date}} abre {{duration}} más tarde ({{time}})',
       noShiftTitle: 'Sin cambios de hora a la vista',
       noShiftBody:
         'En tu zona horaria, abrirá a la misma hora durante los próximos 12 meses',
@@ -324,7 +323,7 @@ export function createSpanishTranslation(): Translation {
     tradingDay: {
       title: 'Tu jornada',
       subtitle: '{{date}} · hora de {{zone}}',
-      allMarkets: 'Los {{total}}',
+      allMarkets: 'Ver {{total}}',
       showAllMarkets: 'Mostrar los {{total}} mercados',
       now: 'Ahora, {{time}}',
       clocksForward: 'Se adelanta la hora: este día tiene {{duration}}.',
@@ -363,7 +362,7 @@ export function createSpanishTranslation(): Translation {
       },
     },
     futures: {
-      title: 'Futuros ES · NQ',
+      title: 'Futuros ES · NQ',
       subtitle: 'S&P 500 y Nasdaq-100 en CME Globex',
       targets: {
         open: 'Abre {{time}}',
@@ -388,8 +387,8 @@ export function createSpanishTranslation(): Translation {
       },
       inProgress: 'En curso',
       upcoming: 'Próximo',
-      until: 'Termina {{time}}',
-      from: 'Empieza {{time}}',
+      until: 'Fin {{time}}',
+      from: 'Inicio {{time}}',
       hoursUsed: 'Horarios usados',
       cityTime: 'Hora de la ciudad',
       note: 'Hay solapamientos de lunes a viernes, salvo el 25 de diciembre y el 1 de enero. Los festivos bursátiles no los anulan. Para Tokio se usa su horario de forex.',
@@ -531,7 +530,7 @@ export function createSpanishTranslation(): Translation {
     },
     settings: {
       proPitch: 'Alarmas ilimitadas, sincronización y más',
-      upgrade: 'Obtener',
+      upgrade: 'Obtener Pro',
       proActive: 'Todo está desbloqueado',
       paidThrough: 'Pagado hasta el {{date}}',
       appearance: 'Apariencia',

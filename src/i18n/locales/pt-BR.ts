@@ -41,8 +41,8 @@ export function createPortugueseTranslation(): Translation {
       daysAndHours: '{{days}}d {{hours}}h',
       hoursAndMinutes: '{{hours}} h {{minutes}} min',
       minutesShort: '{{minutes}} min',
-      hours_one: '{{count}} hora',
-      hours_other: '{{count}} horas',
+      hours_one: '{{count}} hora',
+      hours_other: '{{count}} horas',
       minutes_one: '{{count}} minuto',
       minutes_other: '{{count}} minutos',
       yourTime: '{{time}} no seu horário',
@@ -147,16 +147,16 @@ export function createPortugueseTranslation(): Translation {
       removeFavorite: 'Remover dos favoritos',
       share: 'Compartilhar',
       shareFailed: 'Não foi possível compartilhar o cartão. Tente de novo.',
-      regular: 'Pregão regular',
+      regular: 'Regular',
       lunchBreak: 'Pausa de almoço',
       nextPhase: 'A seguir: {{phase}} ({{time}})',
       unconfirmed:
         'Horários não confirmados: {{market}} só publicou seu calendário até {{date}}.',
-      shiftTitle: 'Mudança de horário em {{date}}',
+      shiftTitle: 'Mudança de horário: {{date}}',
       shiftEarlier:
-        'Abertura a partir de {{date}}: {{time}}, {{duration}} mais cedo',
+        'A partir de {{date}}, abre {{duration}} mais cedo ({{time}})',
       shiftLater:
-        'Abertura a partir de {{date}}: {{time}}, {{duration}} mais tarde',
+        'A partir de {{date}}, abre {{duration}} mais tarde ({{time}})',
       noShiftTitle: 'Sem mudança de horário à vista',
       noShiftBody:
         'No seu fuso, a abertura mantém o horário pelos próximos 12 meses',
@@ -364,7 +364,7 @@ export function createPortugueseTranslation(): Translation {
       },
     },
     futures: {
-      title: 'Futuros ES · NQ',
+      title: 'Futuros ES · NQ',
       subtitle: 'S&P 500 e Nasdaq-100 na CME Globex',
       targets: {
         open: 'Abre {{time}}',
@@ -389,8 +389,8 @@ export function createPortugueseTranslation(): Translation {
       },
       inProgress: 'Em curso',
       upcoming: 'A seguir',
-      until: 'Termina {{time}}',
-      from: 'Começa {{time}}',
+      until: 'Fim {{time}}',
+      from: 'Início {{time}}',
       hoursUsed: 'Horários usados',
       cityTime: 'Horário da cidade',
       note: 'As sobreposições ocorrem de segunda a sexta, exceto em 25 de dezembro e 1º de janeiro. Feriados das bolsas não as cancelam. Tóquio usa seu horário de forex.',
@@ -492,7 +492,7 @@ export function createPortugueseTranslation(): Translation {
         },
       },
       changePlan: 'Mude de plano',
-      saving: 'Poupe {{percent}}%',
+      saving: 'Economize {{percent}}%',
       planDetails: {
         yearly: '{{price}} por mês',
         monthly: 'Cancele quando quiser',
@@ -530,7 +530,7 @@ export function createPortugueseTranslation(): Translation {
     },
     settings: {
       proPitch: 'Alarmes ilimitados, sincronização e mais',
-      upgrade: 'Obter',
+      upgrade: 'Obter o Pro',
       proActive: 'Tudo está liberado',
       paidThrough: 'Pago até {{date}}',
       appearance: 'Aparência',

@@ -37,7 +37,7 @@ export function createJapaneseTranslation(): Translation {
       today: '今日',
       tomorrow: '明日',
       dayAndTime: '{{day}} {{time}}',
-      daysAndHours: '{{days}}日{{hours}}時間',
+      daysAndHours: '{{days}}日{{hours}}h',
       hoursAndMinutes: '{{hours}}時間{{minutes}}分',
       minutesShort: '{{minutes}}分',
       hours_one: '{{count}}時間',
@@ -57,7 +57,7 @@ export function createJapaneseTranslation(): Translation {
       asiaPacific: 'アジア太平洋',
     },
     phases: {
-      closed: '取引時間外',
+      closed: '閉場',
       overnight: '夜間取引',
       preMarket: 'プレ',
       preOpen: '寄り前',
@@ -106,7 +106,7 @@ export function createJapaneseTranslation(): Translation {
       specialSession: '特別取引、{{time}}開始',
     },
     banks: {
-      FED: '米連邦準備制度理事会',
+      FED: '米FRB',
       ECB: '欧州中央銀行',
       BOJ: '日本銀行',
       BOE: 'イングランド銀行',
@@ -151,7 +151,7 @@ export function createJapaneseTranslation(): Translation {
       nextPhase: '次：{{time}}から{{phase}}',
       unconfirmed:
         'この取引時間は未確定です。{{market}}は{{date}}より先のカレンダーをまだ公表していません。',
-      shiftTitle: '{{date}}に時刻が切り替わります',
+      shiftTitle: '{{date}}に時刻切り替え',
       shiftEarlier:
         '{{date}}から寄り付きが{{duration}}早まり、{{time}}になります',
       shiftLater:
@@ -334,7 +334,7 @@ export function createJapaneseTranslation(): Translation {
         funding: '資金調達',
       },
       overlapCodes: {
-        tokyoLondon: '東京 LDN',
+        tokyoLondon: 'TYO LDN',
         londonNewYork: 'LDN NY',
       },
       items: {
@@ -351,7 +351,7 @@ export function createJapaneseTranslation(): Translation {
         alarm: '次：{{market}}のアラーム',
         overlap: '次：{{overlap}}の重複時間',
         decision: '次：{{bank}}の政策金利発表',
-        funding: '次：暗号資産の資金調達',
+        funding: '次：資金調達料の精算',
         futures: {
           open: '次：先物の取引開始',
           halt: '次：先物の取引休止',
@@ -379,8 +379,8 @@ export function createJapaneseTranslation(): Translation {
     overlaps: {
       title: 'FXの重複時間',
       shortNames: {
-        tokyoLondon: '東京 / ロンドン',
-        londonNewYork: 'ロンドン / NY',
+        tokyoLondon: '東京 / LDN',
+        londonNewYork: 'LDN / NY',
       },
       inProgress: '重複中',
       upcoming: '今後の予定',
@@ -500,8 +500,8 @@ export function createJapaneseTranslation(): Translation {
       },
       purchasing: 'ストアの応答を待っています…',
       renewalTerms: {
-        yearly: 'ストアアカウントで解約するまで毎年自動更新されます。',
-        monthly: 'ストアアカウントで解約するまで毎月自動更新されます。',
+        yearly: 'ストアアカウントで解約するまで毎年更新されます。',
+        monthly: 'ストアアカウントで解約するまで毎月更新されます。',
         lifetime:
           'ストアアカウントでの1回限りのお支払いです。自動更新はありません。',
       },
@@ -552,7 +552,7 @@ export function createJapaneseTranslation(): Translation {
       use24h: '24時間表示',
       alerts: 'アラート',
       dstAlerts: '夏時間の切り替え',
-      dstAlertsDetail: '寄り付き時刻が変わる前の{{time}}に通知',
+      dstAlertsDetail: '寄り付き変更前の{{time}}に通知',
       overlapAlerts: 'FXの重複時間',
       cbAlerts: '政策金利発表',
       digest: '朝のダイジェスト',
@@ -738,7 +738,7 @@ export function createJapaneseTranslation(): Translation {
     liveCountdown: {
       title: 'ライブカウントダウン',
       hint: 'ロック画面に表示します',
-      proHint: 'Proならロック画面に表示できます',
+      proHint: 'Proでロック画面に表示',
       replaceHint: 'ロック画面の{{market}}と置き換えます',
       blockedHint: '通知を許可するまで表示されません',
       refusedTitle: 'カウントダウンを表示できません',

@@ -37,7 +37,7 @@ export function createKoreanTranslation(): Translation {
       today: '오늘',
       tomorrow: '내일',
       dayAndTime: '{{day}} {{time}}',
-      daysAndHours: '{{days}}일 {{hours}}시간',
+      daysAndHours: '{{days}}일 {{hours}}h',
       hoursAndMinutes: '{{hours}}시간 {{minutes}}분',
       minutesShort: '{{minutes}}분',
       hours_one: '{{count}}시간',
@@ -330,9 +330,10 @@ export function createKoreanTranslation(): Translation {
         decisions: '금리',
         funding: '펀딩',
       },
+      // U+2060 (word joiner) keeps a line break out of each city name.
       overlapCodes: {
-        tokyoLondon: '도쿄 런던',
-        londonNewYork: '런던 뉴욕',
+        tokyoLondon: '도\u2060쿄 런\u2060던',
+        londonNewYork: '런\u2060던 뉴\u2060욕',
       },
       items: {
         overlap: '{{overlap}} 중첩, {{time}}',
@@ -405,7 +406,7 @@ export function createKoreanTranslation(): Translation {
       day_other: '{{date}}, 일정 {{count}}개',
       wholeMonth: '월 전체 보기',
       decision: '금리 결정',
-      past: '지남',
+      past: '지난 일정',
       reminder: '미리 알림: {{entry}}',
       emptyMonthTitle: '이달에는 일정이 없습니다',
       emptyDayTitle: '이날은 일정이 없습니다',

@@ -36,7 +36,7 @@ export function createSimplifiedChineseTranslation(): Translation {
       today: '今天',
       tomorrow: '明天',
       dayAndTime: '{{day}} {{time}}',
-      daysAndHours: '{{days}}天{{hours}}小时',
+      daysAndHours: '{{days}}天{{hours}}时',
       hoursAndMinutes: '{{hours}}小时{{minutes}}分钟',
       minutesShort: '{{minutes}}分钟',
       hours_one: '{{count}}小时',
@@ -121,7 +121,7 @@ export function createSimplifiedChineseTranslation(): Translation {
       londonNewYork: '伦敦 / 纽约',
     },
     markets: {
-      openOfTotal: '{{open}}/{{total}} 个交易中',
+      openOfTotal: '{{open}} 个交易中，共 {{total}} 个',
       openCount_one: '{{count}} 个交易中',
       openCount_other: '{{count}} 个交易中',
       search: '搜索市场',
@@ -150,8 +150,8 @@ export function createSimplifiedChineseTranslation(): Translation {
       unconfirmed:
         '此交易时间尚未确认：{{market}} 还未公布{{date}}之后的日历。',
       shiftTitle: '{{date}}切换冬夏令时',
-      shiftEarlier: '{{date}}起提前{{duration}}，于 {{time}} 开盘',
-      shiftLater: '{{date}}起推迟{{duration}}，于 {{time}} 开盘',
+      shiftEarlier: '{{date}}起提前{{duration}}，{{time}} 开盘',
+      shiftLater: '{{date}}起推迟{{duration}}，{{time}} 开盘',
       noShiftTitle: '暂无时间调整',
       noShiftBody: '未来一年，按你所在时区的开盘时间保持不变',
       holidays: '近期假期',
@@ -321,9 +321,10 @@ export function createSimplifiedChineseTranslation(): Translation {
         decisions: '利率',
         funding: '资金费',
       },
+      // U+2060 (word joiner) keeps a line break out of each city name.
       overlapCodes: {
-        tokyoLondon: '东京 伦敦',
-        londonNewYork: '伦敦 纽约',
+        tokyoLondon: '东\u2060京 伦\u2060敦',
+        londonNewYork: '伦\u2060敦 纽\u2060约',
       },
       items: {
         overlap: '{{overlap}}重叠时段，{{time}}',
@@ -339,7 +340,7 @@ export function createSimplifiedChineseTranslation(): Translation {
         alarm: '接下来：{{market}} 闹钟',
         overlap: '接下来：{{overlap}}重叠时段',
         decision: '接下来：{{bank}}利率决议',
-        funding: '接下来：加密货币资金费结算',
+        funding: '接下来：资金费结算',
         futures: {
           open: '接下来：期货开盘',
           halt: '接下来：期货暂停交易',
@@ -379,7 +380,7 @@ export function createSimplifiedChineseTranslation(): Translation {
       note: '重叠时段出现在周一至周五，12月25日和1月1日除外，不受股市假期影响。东京采用其外汇交易时间。',
     },
     funding: {
-      title: '加密货币资金费',
+      title: '合约资金费',
       schedule: '标准周期：每{{hours}}小时',
       next: '下次 {{time}}',
       upcoming: '后续结算时间',
@@ -511,7 +512,7 @@ export function createSimplifiedChineseTranslation(): Translation {
       appearance: '外观',
       theme: '主题',
       themes: {
-        gold: '鎏金',
+        gold: '金色',
         ocean: '海洋',
         forest: '森林',
         violet: '紫罗兰',
@@ -531,7 +532,7 @@ export function createSimplifiedChineseTranslation(): Translation {
       use24h: '24小时制',
       alerts: '市场提醒',
       dstAlerts: '冬夏令时切换',
-      dstAlertsDetail: '开盘时间变动前，于 {{time}} 提醒',
+      dstAlertsDetail: '开盘变动前 {{time}} 提醒',
       overlapAlerts: '外汇重叠时段',
       cbAlerts: '利率决议',
       digest: '早间简报',
@@ -693,7 +694,7 @@ export function createSimplifiedChineseTranslation(): Translation {
       market: '{{market}}：{{status}}。{{targetTime}}。',
     },
     pin: {
-      action: '置顶到小组件',
+      action: '置顶市场',
       pinned: '已置顶',
       title: '{{market}} 已置顶',
       body: '小组件现在会显示此市场。添加方法：',

@@ -36,7 +36,7 @@ export function createTraditionalChineseTranslation(): Translation {
       today: '今天',
       tomorrow: '明天',
       dayAndTime: '{{day}} {{time}}',
-      daysAndHours: '{{days}}天{{hours}}小時',
+      daysAndHours: '{{days}}天{{hours}}時',
       hoursAndMinutes: '{{hours}}小時{{minutes}}分鐘',
       minutesShort: '{{minutes}}分鐘',
       hours_one: '{{count}}小時',
@@ -121,7 +121,7 @@ export function createTraditionalChineseTranslation(): Translation {
       londonNewYork: '倫敦 / 紐約',
     },
     markets: {
-      openOfTotal: '{{open}}/{{total}} 個交易中',
+      openOfTotal: '{{open}} 個交易中，共 {{total}} 個',
       openCount_one: '{{count}} 個交易中',
       openCount_other: '{{count}} 個交易中',
       search: '搜尋市場',
@@ -150,8 +150,8 @@ export function createTraditionalChineseTranslation(): Translation {
       unconfirmed:
         '此交易時間尚未確認：{{market}} 還未公布{{date}}之後的行事曆。',
       shiftTitle: '{{date}}轉換冬夏令時間',
-      shiftEarlier: '{{date}}起提早{{duration}}，於 {{time}} 開盤',
-      shiftLater: '{{date}}起延後{{duration}}，於 {{time}} 開盤',
+      shiftEarlier: '{{date}}起提早{{duration}}，{{time}} 開盤',
+      shiftLater: '{{date}}起延後{{duration}}，{{time}} 開盤',
       noShiftTitle: '暫無時間調整',
       noShiftBody: '未來一年，你所在時區的開盤時間維持不變',
       holidays: '近期假期',
@@ -321,9 +321,10 @@ export function createTraditionalChineseTranslation(): Translation {
         decisions: '利率',
         funding: '資金費',
       },
+      // U+2060 (word joiner) keeps a line break out of each city name.
       overlapCodes: {
-        tokyoLondon: '東京 倫敦',
-        londonNewYork: '倫敦 紐約',
+        tokyoLondon: '東\u2060京 倫\u2060敦',
+        londonNewYork: '倫\u2060敦 紐\u2060約',
       },
       items: {
         overlap: '{{overlap}}重疊時段，{{time}}',
@@ -339,7 +340,7 @@ export function createTraditionalChineseTranslation(): Translation {
         alarm: '接下來：{{market}} 鬧鐘',
         overlap: '接下來：{{overlap}}重疊時段',
         decision: '接下來：{{bank}}利率決議',
-        funding: '接下來：加密貨幣資金費結算',
+        funding: '接下來：資金費結算',
         futures: {
           open: '接下來：期貨開盤',
           halt: '接下來：期貨暫停交易',
@@ -379,7 +380,7 @@ export function createTraditionalChineseTranslation(): Translation {
       note: '重疊時段出現在週一至週五，12月25日和1月1日除外，不受股市假期影響。東京採用其外匯交易時間。',
     },
     funding: {
-      title: '加密貨幣資金費',
+      title: '合約資金費',
       schedule: '標準週期：每{{hours}}小時',
       next: '下次 {{time}}',
       upcoming: '之後的結算時間',
@@ -531,7 +532,7 @@ export function createTraditionalChineseTranslation(): Translation {
       use24h: '24小時制',
       alerts: '市場提示',
       dstAlerts: '冬夏令時間轉換',
-      dstAlertsDetail: '開盤時間變動前，於 {{time}} 通知',
+      dstAlertsDetail: '開盤變動前 {{time}} 通知',
       overlapAlerts: '外匯重疊時段',
       cbAlerts: '利率決議',
       digest: '晨間摘要',
@@ -691,7 +692,7 @@ export function createTraditionalChineseTranslation(): Translation {
       market: '{{market}}：{{status}}。{{targetTime}}。',
     },
     pin: {
-      action: '釘選到小工具',
+      action: '釘選市場',
       pinned: '已釘選',
       title: '已釘選 {{market}}',
       body: '小工具現在會顯示此市場。加入方式：',
@@ -705,7 +706,7 @@ export function createTraditionalChineseTranslation(): Translation {
     liveCountdown: {
       title: '即時倒數',
       hint: '持續顯示在鎖定畫面上',
-      proHint: '升級 Pro 即可顯示在鎖定畫面上',
+      proHint: 'Pro 可顯示於鎖定畫面',
       replaceHint: '會取代鎖定畫面上的 {{market}}',
       blockedHint: '允許通知後才會顯示',
       refusedTitle: '無法顯示倒數計時',

@@ -15,6 +15,7 @@ export class FakeNotificationService implements NotificationService {
   permissions: NotificationPermissions = {
     status: 'undetermined',
     canScheduleExactly: true,
+    canPlaySound: true,
     hasPowerManager: false,
   };
   /** How the user answers the system's prompt. */

@@ -1,5 +1,7 @@
 import { version } from '../../package.json';
 import type { Services } from '../../src/services/Services';
+import type { StorageService } from '../../src/services/StorageService';
+import { FakeAppearanceService } from './FakeAppearanceService';
 import { FakeBackendService } from './FakeBackendService';
 import { FakeBillingService } from './FakeBillingService';
 import type { FakeClockService } from './FakeClockService';
@@ -12,9 +14,9 @@ import { FakeSoundService } from './FakeSoundService';
 import { FakeTokenStore } from './FakeTokenStore';
 import { fakeViews } from './fakeViews';
 import { FakeWidgetService } from './FakeWidgetService';
-import type { StorageService } from '../../src/services/StorageService';
 
 export type FakeServices = Services & {
+  appearance: FakeAppearanceService;
   backend: FakeBackendService;
   billing: FakeBillingService;
   clock: FakeClockService;
@@ -43,7 +45,7 @@ export function createFakeServices({
 }: FakeDevice): FakeServices {
   const connectivity = new FakeConnectivityService();
   return {
-    appearance: { setMode: () => {} },
+    appearance: new FakeAppearanceService(),
     appVersion: version,
     backend: new FakeBackendService(connectivity),
     billing: new FakeBillingService(),

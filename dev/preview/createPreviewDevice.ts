@@ -41,6 +41,8 @@ export function createPreviewDevice(parameters: URLSearchParams): {
     locale,
     uses24HourClock: uses24HourClock(parameters, locale),
   });
+  fakes.widgets.waitUntilIdle = () =>
+    new Promise(resolve => requestIdleCallback(() => resolve()));
   fakes.links.initialUrl = parameters.get('link') ?? undefined;
 
   for (const control of createControls(fakes)) {

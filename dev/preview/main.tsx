@@ -3,6 +3,7 @@ import { App } from '../../src/app/App';
 import type { Services } from '../../src/services/Services';
 import { createAppStore } from '../../src/store/createAppStore';
 import { refreshApp } from '../../src/store/refreshApp';
+import * as edits from '../../src/store/userData/edits';
 import { browserShareService } from './browserShareService';
 import { browserTokenStore } from './browserTokenStore';
 import { browserViews } from './browserViews';
@@ -16,12 +17,13 @@ declare const SERVER_URL: string;
 
 const parameters = new URLSearchParams(window.location.search);
 const { fakes, controls } = createPreviewDevice(parameters);
+const serverUrl = parameters.get('server') ?? SERVER_URL;
 const services: Services = {
   ...fakes,
-  backend: createPreviewBackend(
-    parameters.get('server') ?? SERVER_URL,
-    fakes.connectivity,
-  ),
+  backend:
+    serverUrl === 'fake'
+      ? fakes.backend
+      : createPreviewBackend(serverUrl, fakes.connectivity),
   share: browserShareService,
   sound: createBrowserSoundService(),
   tokenStore: browserTokenStore,
@@ -30,7 +32,7 @@ const services: Services = {
 const store = createAppStore(services);
 
 // For the browser's console and for browser tests.
-Object.assign(window, { preview: { fakes, store } });
+Object.assign(window, { preview: { fakes, store, edits } });
 
 createRoot(document.getElementById('app')!).render(
   <App services={services} store={store} />,

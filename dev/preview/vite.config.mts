@@ -63,6 +63,10 @@ export default defineConfig(({ mode }) => {
       outDir: '../../build/preview',
       emptyOutDir: true,
       chunkSizeWarningLimit: 4000,
+      // React Native's libraries mark modules with 'use client'.
+      rolldownOptions: {
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
     },
   };
 });

@@ -79,3 +79,13 @@ describe('formatUpcomingTime', () => {
     expect(london.formatUpcomingTime(Date.parse(iso), NOW_MS)).toBe(expected);
   });
 });
+
+test('Japanese shows noon on a 12-hour clock as hour 0', () => {
+  const { formatWallTime } = createTestLocalizer({
+    language: 'ja',
+    locale: 'ja-JP',
+    use24h: false,
+  });
+
+  expect(formatWallTime('12:00')).toBe('午後0:00');
+});

@@ -63,6 +63,17 @@ export type TimeFormatter = {
   formatUpcomingTime(instantMs: number, nowMs: number): string;
 };
 
+/** Japanese counts the 12 hours from 0: noon is 午後0:00. */
+export function getHourCycle(
+  locale: string,
+  use24h: boolean,
+): 'h11' | 'h12' | 'h23' {
+  if (use24h) {
+    return 'h23';
+  }
+  return locale.startsWith('ja') ? 'h11' : 'h12';
+}
+
 const SUNDAY = '2023-01-01';
 
 /**
@@ -79,7 +90,7 @@ export function createTimeFormatter(
     timeZone: 'UTC',
     hour: use24h ? '2-digit' : 'numeric',
     minute: '2-digit',
-    hourCycle: use24h ? 'h23' : 'h12',
+    hourCycle: getHourCycle(locale, use24h),
   });
 
   function formatMinuteOfDay(minuteOfDay: number): string {

@@ -19,6 +19,18 @@ export function describeIrregularDay(
   );
 }
 
+/** "until the close, 21:00". The time stays on one line. */
+export function describeCountdown(
+  { t, formatUpcomingTime }: Localizer,
+  interval: StatusInterval,
+  nowMs: number,
+): string {
+  const time = formatUpcomingTime(interval.countdownTargetMs, nowMs);
+  return t(`countdownCaptionsWithTime.${interval.countdownKind}`, {
+    time: time.replaceAll(' ', '\u00a0'),
+  });
+}
+
 /** What a screen reader says for a market. It changes once a minute at most. */
 export function describeMarket(
   localizer: Localizer,

@@ -17,9 +17,7 @@ export function getI18n(language: Language): I18n {
       initAsync: false,
       resources: {
         [language]: {
-          translation: (
-            TRANSLATION_FACTORIES[language] ?? TRANSLATION_FACTORIES.en!
-          )(),
+          translation: TRANSLATION_FACTORIES[language](),
         },
       },
       // The text is never HTML.

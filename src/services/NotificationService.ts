@@ -5,6 +5,8 @@ export type NotificationPermissions = {
   status: 'granted' | 'denied' | 'undetermined';
   /** False while Android withholds "Alarms & reminders". */
   canScheduleExactly: boolean;
+  /** False when iOS's settings have sounds off for the app. */
+  canPlaySound: boolean;
   /** True on Android phones whose maker can stop alarms to save power. */
   hasPowerManager: boolean;
 };

@@ -29,8 +29,12 @@ export function refreshRemotely(): AppThunk<Promise<void>> {
 export function refreshApp(): AppThunk<Promise<void>> {
   return async dispatch => {
     // Alarms come first, since a slow network can use up a background run.
-    await dispatch(refreshLocally());
-    await dispatch(refreshRemotely());
+    dispatch(refreshDeviceState());
+    await dispatch(replanNotifications());
+    await Promise.all([
+      dispatch(updateSurfaces()),
+      dispatch(refreshRemotely()),
+    ]);
     // The OS suspends a background run as soon as this promise settles, so wait
     // for whatever the new bundle, entitlement or synced edits have changed.
     await dispatch(refreshLocally());

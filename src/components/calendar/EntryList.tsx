@@ -3,24 +3,30 @@ import {
   isReminderOn,
   type CalendarEntry,
 } from '../../domain/calendar/calendarEntries';
-import { EVE_ALERT_TIME } from '../../domain/notifications/listDueNotifications';
+import { EVE_ALERT_TIME } from '../../domain/notifications/eveAlert';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentMinuteMs } from '../../hooks/useClock';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
 import { selectSettings } from '../../store/selectors';
 import { setReminder } from '../../store/userData/edits';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { EntryRow } from './EntryRow';
 
 type Props = { entries: CalendarEntry[]; highlightedKey: string | undefined };
 
+/** Upcoming entries come first, so that they are in view late in a month. */
 export function EntryList({ entries, highlightedKey }: Props): ReactElement {
   const { t, formatWallTime } = useLocalizer();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const prompt = usePermissionPrompt();
+  const nowMs = useCurrentMinuteMs();
+  const upcomingEntries = entries.filter(({ endMs }) => endMs > nowMs);
+  const pastEntries = entries.filter(({ endMs }) => endMs <= nowMs);
 
   function changeReminder(key: string, isOn: boolean): void {
     if (isOn) {
@@ -30,10 +36,10 @@ export function EntryList({ entries, highlightedKey }: Props): ReactElement {
     }
   }
 
-  return (
-    <>
+  function renderRows(rowEntries: CalendarEntry[]): ReactElement {
+    return (
       <RowGroup>
-        {entries.map(entry => (
+        {rowEntries.map(entry => (
           <EntryRow
             key={entry.key}
             entry={entry}
@@ -43,6 +49,18 @@ export function EntryList({ entries, highlightedKey }: Props): ReactElement {
           />
         ))}
       </RowGroup>
+    );
+  }
+
+  return (
+    <>
+      {upcomingEntries.length > 0 && renderRows(upcomingEntries)}
+      {pastEntries.length > 0 && (
+        <>
+          <SectionHeader title={t('calendar.past')} />
+          {renderRows(pastEntries)}
+        </>
+      )}
       <AppText variant="caption" color="textSecondary">
         {t('calendar.note', { time: formatWallTime(EVE_ALERT_TIME) })}
       </AppText>

@@ -97,9 +97,7 @@ export function EntryRow({
           {isProjected && <Tag label={t('common.projected')} color="pre" />}
         </View>
       </View>
-      {isPast ? (
-        <Tag label={t('calendar.past')} color="closed" />
-      ) : (
+      {!isPast && (
         <IconButton
           role="switch"
           label={t('calendar.reminder', { entry: summary })}

@@ -24,6 +24,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         styles[variant],

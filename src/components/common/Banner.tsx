@@ -10,11 +10,17 @@ import { TextButton } from './TextButton';
 
 type Tone = 'danger' | 'warning' | 'info' | 'success';
 
+export type BannerAction = {
+  label: string;
+  onPress(): void;
+  isDisabled?: boolean;
+};
+
 type Props = {
   tone: Tone;
   icon: LucideIcon;
   message: string;
-  action?: { label: string; onPress(): void; isDisabled?: boolean };
+  action?: BannerAction;
 };
 
 const TONE_COLORS: Record<Tone, ColorName> = {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { getStatusInterval } from '../../domain/schedule/getStatusInterval';
 import { listSessionIntervals } from '../../domain/schedule/getTradingDay';
@@ -14,15 +14,13 @@ import {
 import { useTheme } from '../../theme/ThemeContext';
 import { toArc, toArcPath, toDayFraction, toPoint } from './dialGeometry';
 
-type Props = { size?: number };
-
 const MAX_RING_COUNT = 4;
 const OUTER_RADIUS = 46;
 const RING_SPACING = 8;
 const RING_WIDTH = 5;
 
-/** Today's regular hours, one ring per favorite, with a hand at the present time. */
-export function FavoritesDial({ size = 92 }: Props): ReactElement {
+/** Today's regular hours, one ring per favorite, with a hand at now. Fills its parent's width. */
+export function FavoritesDial(): ReactElement {
   const { colors } = useTheme();
   const nowMs = useCurrentMinuteMs();
   const timeZone = useAppSelector(selectTimeZone);
@@ -34,8 +32,8 @@ export function FavoritesDial({ size = 92 }: Props): ReactElement {
   const handTip = toPoint(toDayFraction(nowMs, timeZone), OUTER_RADIUS + 3);
 
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+    <View aria-hidden style={styles.square}>
+      <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
         {markets.map((market, index) => {
           const radius = OUTER_RADIUS - index * RING_SPACING;
           const color =
@@ -69,3 +67,5 @@ export function FavoritesDial({ size = 92 }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ square: { width: '100%', aspectRatio: 1 } });

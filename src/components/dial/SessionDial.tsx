@@ -7,6 +7,7 @@ import { containsInstant } from '../../domain/time/instantRange';
 import { MINUTE_MS } from '../../domain/time/units';
 import { getDayRange, getZonedDate } from '../../domain/time/zonedTime';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import { getHourCycle } from '../../i18n/createTimeFormatter';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
 import { toArc, toArcPath, toDayFraction, toPoint } from './dialGeometry';
@@ -38,16 +39,17 @@ function getOpacity(interval: SessionInterval, nowMs: number): number {
 
 /** The user's own 24-hour day, with midnight at the top. */
 export function SessionDial({ market, nowMs, children }: Props): ReactElement {
-  const { t, timeZone, use24h } = useLocalizer();
+  const { t, timeZone, locale, use24h } = useLocalizer();
   const { colors } = useTheme();
   const day = getDayRange(getZonedDate(nowMs, timeZone), timeZone);
   const marker = toPoint(toDayFraction(nowMs, timeZone), RING_RADIUS);
 
   function formatHour(hour: number): string {
+    const zeroHour = getHourCycle(locale, use24h) === 'h12' ? 12 : 0;
     return use24h
       ? String(hour).padStart(2, '0')
       : t(hour < 12 ? 'time.dialMorning' : 'time.dialAfternoon', {
-          hour: hour % 12 || 12,
+          hour: hour % 12 || zeroHour,
         });
   }
 

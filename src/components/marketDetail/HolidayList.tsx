@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  date: { minWidth: 92, maxWidth: '40%', fontSize: 13 },
+  date: { width: '32%', fontSize: 13 },
   details: {
     flex: 1,
     flexDirection: 'row',

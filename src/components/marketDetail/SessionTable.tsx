@@ -11,6 +11,7 @@ import type {
 } from '../../domain/schedule/types';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { getZonedDate, listZonedDates } from '../../domain/time/zonedTime';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -34,20 +35,28 @@ function TimeCell({
   isEmphasized,
 }: CellProps): ReactElement {
   const { formatTime, formatDate } = useLocalizer();
+  const textStyle = useIsCompact() ? styles.compactText : styles.text;
   const dates = listZonedDates(session, timeZone);
-  // A zero-width space lets a 12-hour range wrap after its dash.
-  const range = `${formatTime(session.startMs, timeZone)}–\u200b${formatTime(session.endMs, timeZone)}`;
+  // Two texts, so that a 12-hour range wraps after its dash and nowhere else.
+  const rangeParts = [
+    `${formatTime(session.startMs, timeZone)}–`,
+    formatTime(session.endMs, timeZone),
+  ];
   return (
     <View style={styles.time}>
-      <AppText
-        variant={isEmphasized ? 'bodyMedium' : 'body'}
-        color={isEmphasized ? 'textPrimary' : 'textSecondary'}
-        align="right"
-        isTabular
-        style={styles.text}
-      >
-        {range.replaceAll(' ', '\u00a0')}
-      </AppText>
+      <View style={styles.range}>
+        {rangeParts.map(part => (
+          <AppText
+            key={part}
+            variant={isEmphasized ? 'bodyMedium' : 'body'}
+            color={isEmphasized ? 'textPrimary' : 'textSecondary'}
+            isTabular
+            style={textStyle}
+          >
+            {part}
+          </AppText>
+        ))}
+      </View>
       {dates.some(date => date !== tradingDate) && (
         <AppText variant="label" color="textSecondary" align="right">
           {dates.map(date => formatDate(date, 'weekday')).join('–')}
@@ -59,6 +68,7 @@ function TimeCell({
 
 export function SessionTable({ market, nowMs }: Props): ReactElement {
   const { t, formatDate, getCityName, timeZone } = useLocalizer();
+  const textStyle = useIsCompact() ? styles.compactText : styles.text;
   const day = getCurrentTradingDay(market, nowMs);
   const phaseNames: Partial<Record<Phase, string>> = {
     open: t('marketDetail.regular'),
@@ -93,7 +103,7 @@ export function SessionTable({ market, nowMs }: Props): ReactElement {
         <View key={session.startMs} accessible style={styles.row}>
           <View style={styles.name}>
             <Dot color={session.status} />
-            <AppText variant="bodyMedium" style={styles.text}>
+            <AppText variant="bodyMedium" style={textStyle}>
               {phaseNames[session.phase] ?? t(`phases.${session.phase}`)}
             </AppText>
           </View>
@@ -124,5 +134,7 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1.1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   time: { flex: 1 },
+  range: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   text: { flexShrink: 1, fontSize: 13 },
+  compactText: { flexShrink: 1, fontSize: 12 },
 });

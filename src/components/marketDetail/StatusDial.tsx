@@ -8,6 +8,7 @@ import type { ExchangeMarket } from '../../domain/schedule/types';
 import { getZonedDate } from '../../domain/time/zonedTime';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import {
+  describeCountdown,
   describeIrregularDay,
   describeMarket,
 } from '../../i18n/describeMarket';
@@ -21,7 +22,7 @@ type Props = { market: ExchangeMarket; nowMs: number };
 /** The dial with the countdown inside it, and the next change of phase below. */
 export function StatusDial({ market, nowMs }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatDayTime, formatUpcomingTime, timeZone } = localizer;
+  const { t, formatDayTime, timeZone } = localizer;
   const interval = getStatusInterval(market, nowMs);
   const nextInterval = getNextPhaseInterval(market, interval);
   const irregularDay = describeIrregularDay(localizer, market, interval);
@@ -38,6 +39,7 @@ export function StatusDial({ market, nowMs }: Props): ReactElement {
             variant="display"
             targetMs={interval.countdownTargetMs}
             maxFontSizeMultiplier={1}
+            adjustsFontSizeToFit
           />
           <AppText
             variant="caption"
@@ -46,9 +48,7 @@ export function StatusDial({ market, nowMs }: Props): ReactElement {
             maxFontSizeMultiplier={1.2}
             style={styles.caption}
           >
-            {t(`countdownCaptionsWithTime.${interval.countdownKind}`, {
-              time: formatUpcomingTime(interval.countdownTargetMs, nowMs),
-            })}
+            {describeCountdown(localizer, interval, nowMs)}
           </AppText>
         </SessionDial>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getStatusInterval } from '../../domain/schedule/getStatusInterval';
 import type { ExchangeMarket } from '../../domain/schedule/types';
 import { useCurrentMinuteMs } from '../../hooks/useClock';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import {
   describeIrregularDay,
@@ -23,6 +24,7 @@ type Props = { market: ExchangeMarket };
 export function ExchangeRow({ market }: Props): ReactElement {
   const localizer = useLocalizer();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const nowMs = useCurrentMinuteMs();
   const { id, code, city, country } = market.exchange;
   const interval = getStatusInterval(market, nowMs);
@@ -40,7 +42,7 @@ export function ExchangeRow({ market }: Props): ReactElement {
           <AppText variant="emphasis" style={styles.leading}>
             {code}
           </AppText>
-          <StatusChip interval={interval} />
+          {!isCompact && <StatusChip interval={interval} />}
           <CountdownText
             targetMs={interval.countdownTargetMs}
             align="right"
@@ -65,8 +67,14 @@ export function ExchangeRow({ market }: Props): ReactElement {
             {irregularDay}
           </AppText>
         )}
-        <View style={styles.progress}>
-          <ProgressBar range={interval.progressRange} color={interval.status} />
+        <View style={styles.progressLine}>
+          {isCompact && <StatusChip interval={interval} />}
+          <View style={styles.progress}>
+            <ProgressBar
+              range={interval.progressRange}
+              color={interval.status}
+            />
+          </View>
         </View>
       </View>
     </Touchable>
@@ -89,5 +97,12 @@ const styles = StyleSheet.create({
   },
   leading: { flexGrow: 1 },
   countdown: { minWidth: 70 },
-  progress: { paddingTop: 5, paddingBottom: 2 },
+  progressLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: 5,
+    paddingBottom: 2,
+  },
+  progress: { flex: 1 },
 });

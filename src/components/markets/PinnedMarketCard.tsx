@@ -6,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useCurrentMinuteMs } from '../../hooks/useClock';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import {
+  describeCountdown,
   describeIrregularDay,
   describeMarket,
 } from '../../i18n/describeMarket';
@@ -21,7 +22,7 @@ import { StatusChip } from './StatusChip';
 
 export function PinnedMarketCard(): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatUpcomingTime } = localizer;
+  const { t } = localizer;
   const navigation = useNavigation();
   const nowMs = useCurrentMinuteMs();
   const market = useAppSelector(selectPinnedMarket);
@@ -50,9 +51,7 @@ export function PinnedMarketCard(): ReactElement {
             adjustsFontSizeToFit
           />
           <AppText variant="caption" color="textSecondary" isTabular>
-            {t(`countdownCaptionsWithTime.${interval.countdownKind}`, {
-              time: formatUpcomingTime(interval.countdownTargetMs, nowMs),
-            })}
+            {describeCountdown(localizer, interval, nowMs)}
           </AppText>
           {irregularDay !== undefined && (
             <AppText variant="captionMedium" color="accent">
@@ -60,7 +59,9 @@ export function PinnedMarketCard(): ReactElement {
             </AppText>
           )}
         </View>
-        <FavoritesDial />
+        <View style={styles.dial}>
+          <FavoritesDial />
+        </View>
       </Card>
     </Touchable>
   );
@@ -74,6 +75,8 @@ const styles = StyleSheet.create({
     padding: 14,
   },
   texts: { flex: 1 },
+  // Shrinks on a narrow phone, to leave room for a two-digit hour.
+  dial: { width: '28%', maxWidth: 92 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,15 +1,17 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
+import type { SystemSettingsPage } from '../../services/NotificationService';
 import {
   replanNotifications,
   requestNotificationPermission,
 } from '../../store/notifications/replanNotifications';
-import { Banner } from '../common/Banner';
+import { Banner, type BannerAction } from '../common/Banner';
 
 /** Names the most serious reason why notifications may not ring, if there is one. */
 export function NotificationBanner(): ReactElement | null {
@@ -20,6 +22,13 @@ export function NotificationBanner(): ReactElement | null {
     state => state.notifications,
   );
 
+  function getSettingsAction(page: SystemSettingsPage): BannerAction {
+    return {
+      label: t('permission.openSettings'),
+      onPress: () => notifications.openSystemSettings(page),
+    };
+  }
+
   if (permissions && permissions.status !== 'granted') {
     // iOS has no settings page for notifications until the app has asked.
     const action =
@@ -28,10 +37,7 @@ export function NotificationBanner(): ReactElement | null {
             label: t('permission.allowShort'),
             onPress: () => dispatch(requestNotificationPermission()),
           }
-        : {
-            label: t('permission.openSettings'),
-            onPress: () => notifications.openSystemSettings('notifications'),
-          };
+        : getSettingsAction('notifications');
     return (
       <Banner
         tone="danger"
@@ -55,17 +61,23 @@ export function NotificationBanner(): ReactElement | null {
       />
     );
   }
-  if (permissions && !permissions.canScheduleExactly) {
-    const action = {
-      label: t('permission.openSettings'),
-      onPress: () => notifications.openSystemSettings('exactAlarms'),
-    };
+  if (permissions?.canScheduleExactly === false) {
     return (
       <Banner
         tone="warning"
         icon={ClockAlert}
         message={t('permission.inexact')}
-        action={action}
+        action={getSettingsAction('exactAlarms')}
+      />
+    );
+  }
+  if (permissions?.canPlaySound === false) {
+    return (
+      <Banner
+        tone="warning"
+        icon={VolumeX}
+        message={t('permission.silent')}
+        action={getSettingsAction('notifications')}
       />
     );
   }

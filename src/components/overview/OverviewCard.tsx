@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { spacing, typography } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CountdownText } from '../common/CountdownText';
@@ -19,6 +20,10 @@ export function OverviewCard({
   onPress,
 }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
+  // Titles wrap when space is tight; equal heights keep the countdowns in line.
+  const minHeight = useIsCompact()
+    ? 2 * typography.label.lineHeight * fontScale
+    : undefined;
   return (
     <Touchable
       label={[title, countdown.status, countdown.caption].join(', ')}
@@ -26,7 +31,7 @@ export function OverviewCard({
       style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}
     >
       <Card style={styles.card}>
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, { minHeight }]}>
           <Dot color={countdown.color} />
           <AppText variant="label" color="textSecondary" style={styles.title}>
             {title}

@@ -4,7 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
-import { EVE_ALERT_TIME } from '../../domain/notifications/listDueNotifications';
+import { EVE_ALERT_TIME } from '../../domain/notifications/eveAlert';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
@@ -13,6 +13,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {
+  getInitialLaneIndex,
   getInitialScrollY,
   type LaneLayout,
 } from '../../domain/timeline/layoutTimeline';
@@ -29,6 +30,7 @@ import { useGridLayout, type ViewportSize } from './useGridLayout';
 
 type Props = {
   timeline: Timeline;
+  showsAllMarkets: boolean;
   /** The control above the hour labels. */
   corner: ReactNode;
 };
@@ -42,10 +44,15 @@ const LaneList = Animated.createAnimatedComponent(FlashList<LaneLayout>);
  * Time runs down one scroll view. Inside it the lanes are a horizontal list, so
  * a bar is one view however long it lasts, and the hour labels stay in place.
  */
-export function TimelineGrid({ timeline, corner }: Props): ReactElement {
+export function TimelineGrid({
+  timeline,
+  showsAllMarkets,
+  corner,
+}: Props): ReactElement {
   const styles = useStyles();
   const { getNowMs } = useTickSource();
   const scrollView = useRef<Animated.ScrollView>(null);
+  const laneList = useRef<FlashListRef<LaneLayout>>(null);
   const scrollX = useSharedValue(0);
   const scrollY = useSharedValue(-TOP_MARGIN);
   const [viewport, setViewport] = useState<ViewportSize>({
@@ -76,6 +83,15 @@ export function TimelineGrid({ timeline, corner }: Props): ReactElement {
       scrollToStart();
     }
   }, [isMeasured, timeline.range.startMs]);
+
+  // The first of all 18 lanes can be markets that are closed for hours.
+  const scrollToOpenLane = useEffectEvent(() => {
+    const index = showsAllMarkets
+      ? getInitialLaneIndex(timeline.lanes, getNowMs())
+      : 0;
+    laneList.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => scrollToOpenLane(), [showsAllMarkets]);
 
   return (
     <View style={styles.grid}>
@@ -110,6 +126,7 @@ export function TimelineGrid({ timeline, corner }: Props): ReactElement {
             metrics={metrics}
           />
           <LaneList
+            ref={laneList}
             horizontal
             style={{ height: metrics.height }}
             data={lanes}

@@ -47,6 +47,7 @@ export function TradingDayView({
       </View>
       <TimelineGrid
         timeline={timeline}
+        showsAllMarkets={showsAllMarkets}
         corner={
           <AllMarketsToggle
             isOn={showsAllMarkets}

@@ -1,4 +1,4 @@
-import { EVE_ALERT_TIME } from '../notifications/listDueNotifications';
+import { getEveMs } from '../notifications/eveAlert';
 import { listDecisions, type RateDecision } from '../schedule/decisions';
 import { listHolidayEntries, type HolidayEntry } from '../schedule/holidays';
 import type { Schedule } from '../schedule/types';
@@ -12,7 +12,7 @@ import {
   toEpochDay,
   type CalendarDate,
 } from '../time/calendarDate';
-import { getDayRange, getZonedDate, toInstantMs } from '../time/zonedTime';
+import { getDayRange, getZonedDate } from '../time/zonedTime';
 import { getCalendarSources, type CalendarSources } from './calendarFilter';
 
 export type CalendarEntry = {
@@ -38,12 +38,11 @@ function fromHoliday(
   timeZone: string,
 ): CalendarEntry {
   const { key, holiday, market, affectedOpenMs } = holidayEntry;
-  const eveDate = addCalendarDays(getZonedDate(affectedOpenMs, timeZone), -1);
   return {
     kind: 'holiday',
     key,
     date: holiday.date,
-    remindAtMs: toInstantMs(eveDate, EVE_ALERT_TIME, timeZone),
+    remindAtMs: getEveMs(affectedOpenMs, timeZone),
     endMs: getDayRange(holiday.date, market.tz).endMs,
     holidayEntry,
   };

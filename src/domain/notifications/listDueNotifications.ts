@@ -8,11 +8,11 @@ import {
   isDecisionReminderOn,
   isHolidayReminderOn,
 } from '../settings/settings';
-import { addCalendarDays } from '../time/calendarDate';
 import { containsInstant, type InstantRange } from '../time/instantRange';
 import { DAY_MS, HOUR_MS } from '../time/units';
-import { getZonedDate, listZonedDates, toInstantMs } from '../time/zonedTime';
+import { listZonedDates, toInstantMs } from '../time/zonedTime';
 import { buildDigest } from './buildDigest';
+import { getEveMs } from './eveAlert';
 import type { PlanInput, PlannedNotification } from './types';
 
 /** May return notifications outside `range`, but misses none inside it. */
@@ -22,17 +22,6 @@ type NotificationSource = (
 ) => PlannedNotification[];
 
 export const ALARM_ID_PREFIX = 'alarm:';
-
-/** The local time of an alert on the day before its subject. */
-export const EVE_ALERT_TIME = '18:00';
-
-function getEveMs(instantMs: number, timeZone: string): number {
-  return toInstantMs(
-    addCalendarDays(getZonedDate(instantMs, timeZone), -1),
-    EVE_ALERT_TIME,
-    timeZone,
-  );
-}
 
 /** An alert comes less than two days before its subject. */
 function extendToSubjects(range: InstantRange): InstantRange {

@@ -52,6 +52,21 @@ export function getInitialScrollY(
     : 0;
 }
 
+/** The first market lane that is open at `nowMs`, or else the first lane. */
+export function getInitialLaneIndex(
+  lanes: TimelineLane[],
+  nowMs: number,
+): number {
+  const index = lanes.findIndex(
+    lane =>
+      lane.kind === 'market' &&
+      lane.bars.some(
+        bar => bar.status === 'open' && containsInstant(bar, nowMs),
+      ),
+  );
+  return Math.max(0, index);
+}
+
 /** The part of `interval` that lies within `scale.range`. */
 export function getBarFrame(
   scale: TimeScale,

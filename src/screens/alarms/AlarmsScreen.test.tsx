@@ -141,6 +141,15 @@ test('without exact alarms, a banner opens that setting', async () => {
   ]);
 });
 
+test('a banner says when sounds are off', async () => {
+  const device = createDeviceWithAlarms([{}]);
+  device.services.notifications.permissions.canPlaySound = false;
+
+  await openAlarms(device);
+
+  expect(screen.getByText(/alarms arrive silently/)).toBeOnTheScreen();
+});
+
 test('a phone with a power manager gets a link to it', async () => {
   const device = createDeviceWithAlarms([{}]);
   device.services.notifications.permissions.hasPowerManager = true;

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { AlarmsHeader } from '../../components/alarms/AlarmsHeader';
 import { FreeLimitCard } from '../../components/alarms/FreeLimitCard';
 import { NoAlarmsState } from '../../components/alarms/NoAlarmsState';
@@ -21,6 +22,7 @@ export function AlarmsScreen(): ReactElement {
   if (summaries.length === 0) {
     return (
       <ScreenLayout header={header}>
+        <SessionExpiredBanner />
         <NoAlarmsState nowMs={nowMs} />
       </ScreenLayout>
     );
@@ -38,6 +40,7 @@ export function AlarmsScreen(): ReactElement {
     <ScreenLayout header={header} hasOwnScroll>
       <View style={styles.body}>
         <NotificationBanner />
+        <SessionExpiredBanner />
         <FlashList
           data={summaries}
           keyExtractor={({ alarm }) => alarm.id}

@@ -11,6 +11,7 @@ import { MarketDetailHeader } from '../../components/marketDetail/MarketDetailHe
 import { ShareCard } from '../../components/marketDetail/ShareCard';
 import { PinButton } from '../../components/surfaces/PinButton';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useOpenNewAlarm } from '../../hooks/useOpenNewAlarm';
 import { useShareCard } from '../../hooks/useShareCard';
@@ -28,6 +29,7 @@ export function MarketDetailScreen({
   const { exchangeId } = route.params;
   const { t } = useLocalizer();
   const market = useAppSelector(selectSchedule).markets.get(exchangeId);
+  const isCompact = useIsCompact();
   const openNewAlarm = useOpenNewAlarm();
   const { capturedAtMs, startSharing, shareCard } = useShareCard(exchangeId);
 
@@ -45,7 +47,7 @@ export function MarketDetailScreen({
   const footer = (
     <View style={styles.actions}>
       <Button
-        icon={AlarmClockPlus}
+        icon={isCompact ? undefined : AlarmClockPlus}
         label={t('alarms.add')}
         onPress={() => openNewAlarm({ exchangeId })}
         style={styles.mainAction}
@@ -81,5 +83,5 @@ export function MarketDetailScreen({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
-  mainAction: { flex: 1.7, paddingHorizontal: spacing.xs },
+  mainAction: { flex: 1.6, paddingHorizontal: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { press, renderApp } from '../../../test/renderApp';
 import { builtInBundle } from '../../domain/schedule/builtInBundle';
@@ -14,6 +14,8 @@ function getLockedThemeCount() {
 }
 
 describe('appearance', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   test('a theme applies at once', async () => {
     await openSettings();
     await press('radio', 'Dark');
@@ -37,14 +39,26 @@ describe('appearance', () => {
   test.each([
     ['Light', 'dark-content'],
     ['Dark', 'light-content'],
-  ])('%s mode gives the status bar %s', async (modeName, expectedStyle) => {
-    await openSettings();
+  ])(
+    '%s mode gives Android’s status bar %s',
+    async (modeName, expectedStyle) => {
+      jest.replaceProperty(Platform, 'OS', 'android');
+      await openSettings();
 
-    await press('radio', modeName);
+      await press('radio', modeName);
 
-    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
-      expectedStyle,
-    );
+      expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+        expectedStyle,
+      );
+    },
+  );
+
+  test('the mode reaches the system, which draws iOS’s status bar', async () => {
+    const { services } = await openSettings();
+
+    await press('radio', 'Light');
+
+    expect(services.appearance.mode).toBe('light');
   });
 
   test('turning the 24-hour clock off changes the times shown', async () => {

@@ -30,7 +30,8 @@ export function createNativeSoundService(): SoundService {
             }
             // Another preview can start, or the sheet close, during the load.
             if (player === newPlayer) {
-              newPlayer.play();
+              // The library replays an unreleased player when the audio route changes.
+              newPlayer.play(() => newPlayer.release());
             } else {
               newPlayer.release();
             }

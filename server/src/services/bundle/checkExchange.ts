@@ -9,6 +9,9 @@ import {
   type Path,
 } from './checks.js';
 
+/** Seasonal hours can end on a Friday and the next ones start on Monday. */
+const MAX_SEASON_GAP_MS = 3 * 24 * 60 * 60 * 1000;
+
 /** An absent date is an open end of a validity range. */
 function isInOrder(
   from: string | undefined,
@@ -52,16 +55,41 @@ function checkLunch(exchange: Exchange, path: Path): Issue[] {
   ];
 }
 
+function continuesAfter(season: Session, lastDate: string): boolean {
+  const { validFrom = lastDate, validThrough } = season;
+  return (
+    Date.parse(validFrom) - Date.parse(lastDate) <= MAX_SEASON_GAP_MS &&
+    (validThrough === undefined || validThrough > lastDate)
+  );
+}
+
+/** The app refuses a bundle whose regular hours pause or end. */
+function checkSeasons(sessions: Session[], path: Path): Issue[] {
+  const seasons = sessions.filter(session => session.kind === 'regular');
+  return [
+    ...checkCondition(
+      seasons.some(season => season.validFrom === undefined),
+      path,
+      'Expected a regular session without validFrom',
+    ),
+    ...checkCondition(
+      seasons.every(
+        ({ validThrough }) =>
+          validThrough === undefined ||
+          seasons.some(season => continuesAfter(season, validThrough)),
+      ),
+      path,
+      'Expected another regular session to follow each validThrough',
+    ),
+  ];
+}
+
 export function checkExchange(exchange: Exchange, path: Path): Issue[] {
   const { sessions } = exchange;
   const sessionsPath = [...path, 'sessions'];
   return [
     ...checkTimeZone(exchange.tz, [...path, 'tz']),
-    ...checkCondition(
-      sessions.some(session => session.kind === 'regular'),
-      sessionsPath,
-      'Expected a regular session',
-    ),
+    ...checkSeasons(sessions, sessionsPath),
     ...sessions.flatMap((session, index) => [
       ...checkSessionRange(session, [...sessionsPath, index]),
       ...checkCondition(

@@ -114,6 +114,15 @@ test.each([
     { sessions: [{ ...SESSION, kind: 'pre' }] },
   ],
   [
+    'sessions: Expected another regular session to follow each validThrough',
+    {
+      sessions: [
+        { ...SESSION, validThrough: '2027-03-12' },
+        { ...SESSION, validFrom: '2027-03-16' },
+      ],
+    },
+  ],
+  [
     'sessions[0].start: Expected a time from 00:00 to 23:59 (found "9:00")',
     { sessions: [{ ...SESSION, start: '9:00' }] },
   ],

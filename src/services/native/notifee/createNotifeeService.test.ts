@@ -98,12 +98,12 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', source => {
     expect(onDelivered).not.toHaveBeenCalled();
   });
 
-  it('does not refill when the live countdown is displayed, which would loop', async () => {
+  it('refreshes when a phase of the live countdown is displayed', async () => {
     await emitEvent(EventType.DELIVERED, {
       notification: { id: 'live-countdown:0', data: {} },
     });
 
-    expect(onDelivered).not.toHaveBeenCalled();
+    expect(onDelivered).toHaveBeenCalledTimes(1);
   });
 
   it('removes a notification that is over an hour late', async () => {

@@ -89,15 +89,14 @@ export function createNotifeeService(): NotifeeService {
           pressRouter.routePress(notification);
         }
         // Creating a trigger is an event too, so only a delivery may refill.
-        const item =
-          type === EventType.DELIVERED
-            ? readNotificationItem(notification)
-            : undefined;
-        if (!item) {
+        // The live countdown's deliveries count, since one can arrive late; the
+        // store does not show an unchanged countdown again, so they cannot loop.
+        if (type !== EventType.DELIVERED) {
           return;
         }
+        const item = readNotificationItem(notification);
         // After a reboot, Android fires the triggers it missed, however old.
-        if (Date.now() - item.fireAtMs > HOUR_MS) {
+        if (item && Date.now() - item.fireAtMs > HOUR_MS) {
           await notifee.cancelDisplayedNotification(item.id);
         }
         await onDelivered();

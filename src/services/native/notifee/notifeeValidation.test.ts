@@ -37,6 +37,7 @@ function loadService(platform) {
     getNotificationSettings: async () => ({
       authorizationStatus: 1,
       android: { alarm: 1 },
+      ios: { sound: 1 },
     }),
     getPowerManagerInfo: async () => ({ activity: null }),
     requestPermission: jest.fn(async () => ({})),

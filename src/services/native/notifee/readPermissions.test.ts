@@ -1,6 +1,7 @@
 import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
+  IOSNotificationSetting,
 } from '@notifee/react-native';
 import { readPermissions } from './readPermissions';
 
@@ -11,12 +12,14 @@ jest.mock('@notifee/react-native', () =>
 function readWith({
   authorizationStatus = AuthorizationStatus.AUTHORIZED,
   alarm = AndroidNotificationSetting.ENABLED,
+  sound = IOSNotificationSetting.ENABLED,
   channels = [],
   activity = null,
 }) {
   notifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus,
     android: { alarm },
+    ios: { sound },
   });
   notifee.getChannels.mockResolvedValue(channels);
   notifee.getPowerManagerInfo.mockResolvedValue({ activity });
@@ -66,3 +69,11 @@ it.each([
     expect((await readWith({ activity })).hasPowerManager).toBe(expected);
   },
 );
+
+it('reports that sounds are switched off on iOS', async () => {
+  const { canPlaySound } = await readWith({
+    sound: IOSNotificationSetting.DISABLED,
+  });
+
+  expect(canPlaySound).toBe(false);
+});

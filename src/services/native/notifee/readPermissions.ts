@@ -1,6 +1,7 @@
 import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
+  IOSNotificationSetting,
 } from '@notifee/react-native';
 import type { NotificationPermissions } from '../../NotificationService';
 import { ALARM_CHANNEL_PREFIX } from './toNotifeeNotification';
@@ -17,7 +18,7 @@ function toStatus(
     : 'denied';
 }
 
-/** On iOS, Notifee answers the Android-only calls with empty values. */
+/** Notifee answers for the other platform with empty or enabled values. */
 export async function readPermissions(): Promise<NotificationPermissions> {
   const [settings, channels, powerManager] = await Promise.all([
     notifee.getNotificationSettings(),
@@ -33,6 +34,7 @@ export async function readPermissions(): Promise<NotificationPermissions> {
       : toStatus(settings.authorizationStatus),
     canScheduleExactly:
       settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+    canPlaySound: settings.ios.sound !== IOSNotificationSetting.DISABLED,
     hasPowerManager: Boolean(powerManager.activity),
   };
 }

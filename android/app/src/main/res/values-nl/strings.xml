@@ -4,7 +4,7 @@
     <string name="shortcut_new_alarm">Nieuw alarm</string>
     <string name="shortcut_trading_day">Handelsdag</string>
     <string name="shortcut_calendar">Kalender</string>
-    <string name="widget_name">Beurstimer</string>
+    <string name="widget_name">Beursaftelklok</string>
     <string name="widget_description">Telt af voor je vastgezette beurs. Maak de widget breder om je favorieten te zien.</string>
     <string name="widget_expired">Open Bellhour om bij te werken</string>
     <string name="widget_preview_status">Open</string>

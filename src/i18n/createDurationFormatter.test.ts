@@ -5,7 +5,7 @@ const { formatCountdown, formatDuration, formatLongDuration } =
   createTestLocalizer();
 
 describe('formatCountdown', () => {
-  it.each([
+  test.each([
     [-5000, '0:00:00'],
     [0, '0:00:00'],
     [1, '0:00:01'],
@@ -20,7 +20,7 @@ describe('formatCountdown', () => {
 });
 
 describe('formatDuration', () => {
-  it.each([
+  test.each([
     [1, '1 min'],
     [HOUR_MS - 1, '1 h 0 min'],
     [87 * MINUTE_MS, '1 h 27 min'],
@@ -31,7 +31,7 @@ describe('formatDuration', () => {
 });
 
 describe('formatLongDuration', () => {
-  it.each([
+  test.each([
     [1, '1 minute'],
     [60, '1 hour'],
     [90, '90 minutes'],

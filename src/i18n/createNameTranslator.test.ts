@@ -7,7 +7,7 @@ const { getHolidayName, getZoneName } = createTestLocalizer();
 const { exchanges, holidays, futuresHolidays } = builtInBundle;
 
 describe('the built-in bundle', () => {
-  it.each([
+  test.each([
     ['holidays', [...holidays, ...futuresHolidays].map(({ name }) => name)],
     ['exchanges', exchanges.map(({ name }) => name)],
     ['cities', exchanges.map(({ city }) => city)],
@@ -19,11 +19,11 @@ describe('the built-in bundle', () => {
 });
 
 describe('getHolidayName', () => {
-  it('translates a known name', () => {
+  test('translates a known name', () => {
     expect(getHolidayName("Presidents' Day")).toBe('Presidents’ Day');
   });
 
-  it.each([
+  test.each([
     'Day of Mourning',
     '中秋',
     'Constructor',
@@ -34,7 +34,7 @@ describe('getHolidayName', () => {
 });
 
 describe('getZoneName', () => {
-  it.each([
+  test.each([
     ['America/Sao_Paulo', 'São Paulo'],
     ['America/Argentina/Buenos_Aires', 'Buenos Aires'],
     ['Asia/Calcutta', 'Kolkata'],

@@ -4,7 +4,7 @@ const london = createTestLocalizer();
 const NOW_MS = Date.parse('2027-01-12T15:00Z');
 
 describe('formatTime', () => {
-  it.each([
+  test.each([
     ['2027-01-12T00:05Z', undefined, '00:05'],
     ['2027-07-12T13:30Z', undefined, '14:30'],
     ['2027-01-12T03:45Z', 'Asia/Kolkata', '09:15'],
@@ -14,7 +14,7 @@ describe('formatTime', () => {
     expect(london.formatTime(Date.parse(iso), timeZone)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['00:05', /^12:05\sAM$/],
     ['12:00', /^12:00\sPM$/],
     ['14:30', /^2:30\sPM$/],
@@ -26,7 +26,7 @@ describe('formatTime', () => {
     ).toMatch(expected);
   });
 
-  it('keeps a 24-hour clock in a 12-hour locale', () => {
+  test('keeps a 24-hour clock in a 12-hour locale', () => {
     expect(
       createTestLocalizer({ locale: 'en-US' }).formatWallTime('00:00'),
     ).toBe('00:00');
@@ -34,7 +34,7 @@ describe('formatTime', () => {
 });
 
 describe('dates', () => {
-  it.each([
+  test.each([
     ['en-GB', 'Wed 27 Jan'],
     ['en-US', 'Wed, Jan 27'],
   ])('follow the locale %s', (locale, expected) => {
@@ -43,7 +43,7 @@ describe('dates', () => {
     );
   });
 
-  it("are read in the user's zone", () => {
+  test("are read in the user's zone", () => {
     expect(
       createTestLocalizer({ timeZone: 'Pacific/Auckland' }).formatInstantDate(
         NOW_MS,
@@ -51,7 +51,7 @@ describe('dates', () => {
     ).toBe('Wed 13 Jan');
   });
 
-  it('number the weekdays from Monday', () => {
+  test('number the weekdays from Monday', () => {
     expect([1, 7].map(weekday => london.formatWeekday(weekday))).toEqual([
       'Mon',
       'Sun',
@@ -60,7 +60,7 @@ describe('dates', () => {
 });
 
 describe('formatRelativeDay', () => {
-  it.each([
+  test.each([
     ['2027-01-12T23:59Z', 'Today'],
     ['2027-01-13T00:00Z', 'Tomorrow'],
     ['2027-01-14T00:00Z', 'Thu 14 Jan'],
@@ -70,7 +70,7 @@ describe('formatRelativeDay', () => {
 });
 
 describe('formatUpcomingTime', () => {
-  it.each([
+  test.each([
     ['2027-01-13T14:59Z', '14:59'],
     ['2027-01-13T15:00Z', 'Wed 15:00'],
     ['2027-01-18T08:00Z', 'Mon 08:00'],

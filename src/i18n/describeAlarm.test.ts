@@ -9,7 +9,7 @@ import {
 const localizer = createTestLocalizer();
 
 describe('describeAlarm', () => {
-  it.each([
+  test.each([
     ['XNYS', 'open', 5, 'NYSE · 5 min before open'],
     ['XNYS', 'preMarket', 0, 'NYSE · At pre-market'],
     ['XLON', 'preMarket', 0, 'LSE · At pre-open'],
@@ -29,7 +29,7 @@ describe('describeAlarm', () => {
 });
 
 describe('describeAlarmDays', () => {
-  it.each([
+  test.each([
     [[1, 2, 3, 4, 5], 'Mon–Fri'],
     [[1, 3], 'Mon, Wed'],
   ])('describes %j', (days, expected) => {
@@ -38,7 +38,7 @@ describe('describeAlarmDays', () => {
 });
 
 describe('describeAlarmNotification', () => {
-  it.each([
+  test.each([
     ['XNYS', 'close', 0, 'NYSE closes now'],
     ['XNYS', 'afterHours', 1, 'NYSE after-hours starts in 1 minute'],
     ['XLON', 'afterHours', 60, 'LSE post-close starts in 1 hour'],

@@ -6,7 +6,7 @@ import { describeTarget, getStatusLabel } from './describeStatus';
 const localizer = createTestLocalizer();
 
 describe('the label and the countdown target', () => {
-  it.each([
+  test.each([
     ['XNYS', '2027-01-12T03:00Z', 'Overnight', 'Opens 14:30'],
     ['XNYS', '2027-01-12T09:00Z', 'Pre-market', 'Opens 14:30'],
     ['XNYS', '2027-01-12T15:00Z', 'Open', 'Closes 21:00'],

@@ -1,7 +1,7 @@
 import { resolveLocale } from './languages';
 
 describe('resolveLocale', () => {
-  it.each([
+  test.each([
     ['en-GB', 'en'],
     ['de-CH', 'de'],
     ['pt-PT', 'pt-BR'],
@@ -13,28 +13,28 @@ describe('resolveLocale', () => {
     expect(resolveLocale(null, [locale])).toEqual({ language, locale });
   });
 
-  it("takes the device's first supported language", () => {
+  test("takes the device's first supported language", () => {
     expect(resolveLocale(null, ['sv-SE', 'fr-CA', 'en-US'])).toEqual({
       language: 'fr',
       locale: 'fr-CA',
     });
   });
 
-  it('falls back to English', () => {
+  test('falls back to English', () => {
     expect(resolveLocale(null, ['sv-SE'])).toEqual({
       language: 'en',
       locale: 'en',
     });
   });
 
-  it("prefers the chosen language to the device's", () => {
+  test("prefers the chosen language to the device's", () => {
     expect(resolveLocale('ja', ['en-GB'])).toEqual({
       language: 'ja',
       locale: 'ja',
     });
   });
 
-  it('ignores a chosen language that this version lacks', () => {
+  test('ignores a chosen language that this version lacks', () => {
     expect(resolveLocale('sv', ['de-DE'])).toEqual({
       language: 'de',
       locale: 'de-DE',

@@ -31,7 +31,7 @@ function serveBundle(version, firstExchangeChanges) {
 }
 
 describe('the schedule', () => {
-  it('is shown before any response arrives', () => {
+  test('is shown before any response arrives', () => {
     host.sendRequest = () => {};
 
     createMenuBar(host).refresh();
@@ -39,7 +39,7 @@ describe('the schedule', () => {
     expect(host.snapshot.markets).toHaveLength(18);
   });
 
-  it('is not rebuilt or fetched a minute later', async () => {
+  test('is not rebuilt or fetched a minute later', async () => {
     host.responses['/bundle'] = { status: 204 };
     const menuBar = await launchMenuBar();
 
@@ -49,7 +49,7 @@ describe('the schedule', () => {
     expect([host.snapshotCount, host.requests.length]).toEqual([1, 1]);
   });
 
-  it('is fetched a minute later when no response arrived', async () => {
+  test('is fetched a minute later when no response arrived', async () => {
     const menuBar = await launchMenuBar();
 
     serveBundle(999, { code: 'NEW' });
@@ -59,7 +59,7 @@ describe('the schedule', () => {
     expect(host.snapshot.markets[0].code).toBe('NEW');
   });
 
-  it.each([
+  test.each([
     ['a sleep past its expiry', '2027-04-01T08:00:00Z', '2027-05-17T00:00:00Z'],
     ['the clock is set back', '2027-01-05T08:00:00Z', '2027-02-20T00:00:00Z'],
   ])('is rebuilt offline after %s', async (_name, now, expiresAt) => {
@@ -71,7 +71,7 @@ describe('the schedule', () => {
     expect(host.snapshot.expiresAt).toBe(Date.parse(expiresAt) / 1000);
   });
 
-  it('is rebuilt and fetched on the next day', async () => {
+  test('is rebuilt and fetched on the next day', async () => {
     const menuBar = await launchMenuBar();
 
     host.device.nowMs += 24 * HOUR_MS;
@@ -80,7 +80,7 @@ describe('the schedule', () => {
     expect([host.snapshotCount, host.requests.length]).toEqual([2, 2]);
   });
 
-  it('comes from a newer bundle, also offline after a restart', async () => {
+  test('comes from a newer bundle, also offline after a restart', async () => {
     serveBundle(999, { code: 'NEW' });
     await launchMenuBar();
 
@@ -90,7 +90,7 @@ describe('the schedule', () => {
     expect(host.snapshot.markets[0].code).toBe('NEW');
   });
 
-  it.each([
+  test.each([
     ['an invalid bundle', 999, { code: 'NEW', tz: 'Mars/Olympus' }],
     ['a bundle that is not newer', builtInBundle.version, { code: 'NEW' }],
   ])('ignores %s', async (_name, version, changes) => {
@@ -101,7 +101,7 @@ describe('the schedule', () => {
     expect(host.snapshot.markets[0].code).toBe('NYSE');
   });
 
-  it('survives a damaged stored bundle', async () => {
+  test('survives a damaged stored bundle', async () => {
     host.values.set('bundle', '{"version":');
 
     await launchMenuBar();
@@ -111,7 +111,7 @@ describe('the schedule', () => {
 });
 
 describe('a signed-in account', () => {
-  it('supplies the pin, favorites, theme and language', async () => {
+  test('supplies the pin, favorites, theme and language', async () => {
     await launchSignedIn({
       pinnedExchangeId: 'XTKS',
       favoriteExchangeIds: ['XHKG'],
@@ -129,7 +129,7 @@ describe('a signed-in account', () => {
     });
   });
 
-  it('still applies offline after a restart', async () => {
+  test('still applies offline after a restart', async () => {
     await launchSignedIn();
 
     host.responses = {};
@@ -138,7 +138,7 @@ describe('a signed-in account', () => {
     expect(host.snapshot.pinnedExchangeId).toBe('XTKS');
   });
 
-  it('is read again when the panel opens', async () => {
+  test('is read again when the panel opens', async () => {
     const menuBar = await launchSignedIn();
 
     host.acceptSignIn({ pinnedExchangeId: 'XLON' });
@@ -147,14 +147,14 @@ describe('a signed-in account', () => {
     expect(host.snapshot.pinnedExchangeId).toBe('XLON');
   });
 
-  it('keeps its token in the keychain only', async () => {
+  test('keeps its token in the keychain only', async () => {
     await launchSignedIn();
 
     expect(host.token).toBe('t1');
     expect([...host.values.values()].join()).not.toContain('t1');
   });
 
-  it('is forgotten, with a message, when the server ends the session', async () => {
+  test('is forgotten, with a message, when the server ends the session', async () => {
     const menuBar = await launchSignedIn();
 
     host.responses['/sync'] = { status: 401 };
@@ -167,7 +167,7 @@ describe('a signed-in account', () => {
     ]);
   });
 
-  it('has its token revoked on sign-out', async () => {
+  test('has its token revoked on sign-out', async () => {
     const menuBar = await launchSignedIn();
 
     await menuBar.signOut();
@@ -179,7 +179,7 @@ describe('a signed-in account', () => {
     });
   });
 
-  it('is not restored by a response that arrives after sign-out', async () => {
+  test('is not restored by a response that arrives after sign-out', async () => {
     const menuBar = await launchSignedIn();
 
     await Promise.all([menuBar.refreshSettings(), menuBar.signOut()]);
@@ -192,7 +192,7 @@ describe('a signed-in account', () => {
 });
 
 describe('signing in', () => {
-  it.each([
+  test.each([
     [
       400,
       'Enter an address such as name@example.com, in Latin letters without accents.',
@@ -210,7 +210,7 @@ describe('signing in', () => {
     expect(host.panel).toMatchObject({ error, form: { step: 'email' } });
   });
 
-  it('asks again after a wrong code', async () => {
+  test('asks again after a wrong code', async () => {
     host.acceptSignIn({});
     host.responses['/auth/verify'] = { status: 400 };
 
@@ -222,7 +222,7 @@ describe('signing in', () => {
     });
   });
 
-  it('reports a keychain that refuses the token', async () => {
+  test('reports a keychain that refuses the token', async () => {
     host.isKeychainWritable = false;
 
     await launchSignedIn();
@@ -233,7 +233,7 @@ describe('signing in', () => {
     ]);
   });
 
-  it('sends one request when the form is submitted twice', async () => {
+  test('sends one request when the form is submitted twice', async () => {
     const menuBar = createMenuBar(host);
 
     menuBar.beginSignIn();
@@ -245,7 +245,7 @@ describe('signing in', () => {
     expect(host.requests).toHaveLength(1);
   });
 
-  it('stays cancelled when the response arrives afterwards', async () => {
+  test('stays cancelled when the response arrives afterwards', async () => {
     host.acceptSignIn({});
     const menuBar = await launchMenuBar();
     menuBar.beginSignIn();

@@ -85,11 +85,11 @@ describe.each(USERS)('a user $name', user => {
       services = await simulateYear(user, expected);
     });
 
-    it('receives every notification once, at its instant', () => {
+    test('receives every notification once, at its instant', () => {
       expect(listDeliveredNotifications(services)).toEqual(expected);
     });
 
-    it('hears both simultaneous alarms on each of the 251 NYSE trading days', () => {
+    test('hears both simultaneous alarms on each of the 251 NYSE trading days', () => {
       expect(
         services.notifications.delivered.filter(
           ({ title }) => title === 'NYSE opens in 5 minutes',
@@ -97,7 +97,7 @@ describe.each(USERS)('a user $name', user => {
       ).toHaveLength(502);
     });
 
-    it('hears no NYSE alarm on a holiday', () => {
+    test('hears no NYSE alarm on a holiday', () => {
       const dates = services.notifications.delivered
         .filter(
           ({ alarmSound, title }) => alarmSound && title.startsWith('NYSE'),
@@ -106,12 +106,12 @@ describe.each(USERS)('a user $name', user => {
       expect(NYSE_CLOSURES.filter(date => dates.includes(date))).toEqual([]);
     });
 
-    it('has at most 60 pending', () => {
+    test('has at most 60 pending', () => {
       expect(services.notifications.maxPendingCount).toBe(60);
     });
   });
 
-  it('who leaves the app closed misses nothing until a day after the reminder', async () => {
+  test('who leaves the app closed misses nothing until a day after the reminder', async () => {
     const { services } = await setUpDevice(user);
     services.notifications.advanceTo(END_MS);
     const reminder = services.notifications.delivered.find(
@@ -123,7 +123,7 @@ describe.each(USERS)('a user $name', user => {
   });
 });
 
-it('replanning on each delivery keeps the queue filled while the app stays closed', async () => {
+test('replanning on each delivery keeps the queue filled while the app stays closed', async () => {
   const [user] = USERS;
   const endMs = Date.parse('2027-01-20');
   const { services, store } = await setUpDevice(user);

@@ -5,14 +5,14 @@ import { changeDraftMarket, toggleDraftDay } from './alarmDraft';
 describe('changeDraftMarket', () => {
   const draft = createDraft({ exchangeId: 'XTKS', event: 'lunchStart' });
 
-  it('keeps an event that the new market has', () => {
+  test('keeps an event that the new market has', () => {
     expect(changeDraftMarket(draft, getMarket('XHKG'))).toMatchObject({
       exchangeId: 'XHKG',
       event: 'lunchStart',
     });
   });
 
-  it('falls back to the open', () => {
+  test('falls back to the open', () => {
     expect(changeDraftMarket(draft, getMarket('XLON'))).toMatchObject({
       exchangeId: 'XLON',
       event: 'open',
@@ -21,13 +21,13 @@ describe('changeDraftMarket', () => {
 });
 
 describe('toggleDraftDay', () => {
-  it('adds a day in order', () => {
+  test('adds a day in order', () => {
     expect(toggleDraftDay(createDraft({ days: [1, 5] }), 3).days).toEqual([
       1, 3, 5,
     ]);
   });
 
-  it('removes a selected day', () => {
+  test('removes a selected day', () => {
     expect(toggleDraftDay(createDraft({ days: [1, 5] }), 5).days).toEqual([1]);
   });
 });

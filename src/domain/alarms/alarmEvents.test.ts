@@ -3,7 +3,7 @@ import { getMarket } from '../../../test/planFixtures';
 import { isAlarmSupported, listAlarmEvents } from './alarmEvents';
 
 describe('listAlarmEvents', () => {
-  it.each([
+  test.each([
     ['XNYS', ['preMarket', 'open', 'close', 'afterHours']],
     ['XTKS', ['preMarket', 'open', 'lunchStart', 'lunchEnd', 'close']],
     [
@@ -16,7 +16,7 @@ describe('listAlarmEvents', () => {
 });
 
 describe('isAlarmSupported', () => {
-  it.each([
+  test.each([
     ['XTKS', 'lunchEnd', true],
     ['XTKS', 'afterHours', false],
     ['XXXX', 'open', false],

@@ -17,7 +17,7 @@ function listFireTimes(overrides, now, maxCount) {
 }
 
 describe('events', () => {
-  it.each([
+  test.each([
     ['XNYS', 'preMarket', '2027-01-12T09:00:00Z'],
     ['XNYS', 'open', '2027-01-12T14:30:00Z'],
     ['XNYS', 'close', '2027-01-12T21:00:00Z'],
@@ -34,7 +34,7 @@ describe('events', () => {
 });
 
 describe('irregular days', () => {
-  it.each([
+  test.each([
     [
       'skips a weekend and a holiday',
       'XNYS',
@@ -104,14 +104,14 @@ describe('irregular days', () => {
 });
 
 describe('days', () => {
-  it("are the exchange's weekdays", () => {
+  test("are the exchange's weekdays", () => {
     // Monday's open in Sydney is on Sunday in UTC.
     expect(
       listFireTimes({ exchangeId: 'XASX', days: [1] }, '2027-01-12', 2),
     ).toEqual(['2027-01-17T22:55:00Z', '2027-01-24T22:55:00Z']);
   });
 
-  it('cover all 251 NYSE sessions of 2027 when all five are selected', () => {
+  test('cover all 251 NYSE sessions of 2027 when all five are selected', () => {
     expect(
       listAlarmOccurrences(
         schedule,
@@ -121,13 +121,13 @@ describe('days', () => {
     ).toHaveLength(251);
   });
 
-  it('include a weekend session when all five are selected', () => {
+  test('include a weekend session when all five are selected', () => {
     expect(listFireTimes({ exchangeId: 'XNSE' }, '2026-11-07', 1)).toEqual([
       '2026-11-08T08:45:00Z',
     ]);
   });
 
-  it('exclude a weekend session when four are selected', () => {
+  test('exclude a weekend session when four are selected', () => {
     expect(
       listFireTimes(
         { exchangeId: 'XNSE', days: [1, 2, 3, 4] },
@@ -139,19 +139,19 @@ describe('days', () => {
 });
 
 describe('the first occurrence', () => {
-  it('can be one millisecond ahead', () => {
+  test('can be one millisecond ahead', () => {
     expect(listFireTimes({}, '2027-01-12T14:24:59.999Z', 1)).toEqual([
       '2027-01-12T14:25:00Z',
     ]);
   });
 
-  it('is on the next trading day from the firing instant on', () => {
+  test('is on the next trading day from the firing instant on', () => {
     expect(listFireTimes({}, '2027-01-12T14:25Z', 1)).toEqual([
       '2027-01-13T14:25:00Z',
     ]);
   });
 
-  it.each([
+  test.each([
     ['a disabled alarm', { enabled: false }],
     ['an alarm without days', { days: [] }],
     ['an unknown exchange', { exchangeId: 'XXXX' }],
@@ -175,7 +175,7 @@ describe('for any opening alarm and start time', () => {
   });
   const options = { seed: 3, numRuns: 200 };
 
-  it('the market opens exactly offsetMin after each occurrence', () => {
+  test('the market opens exactly offsetMin after each occurrence', () => {
     fc.assert(
       fc.property(drafts, instants, (draft, nowMs) => {
         const isOpen = instantMs =>
@@ -190,7 +190,7 @@ describe('for any opening alarm and start time', () => {
     );
   });
 
-  it('restarting from an occurrence gives the remaining ones', () => {
+  test('restarting from an occurrence gives the remaining ones', () => {
     fc.assert(
       fc.property(drafts, instants, (draft, nowMs) => {
         const [first, ...rest] = getAlarmOccurrences(

@@ -20,7 +20,7 @@ function buildSectionIds(exchangeIds, favoriteIds) {
 }
 
 describe('buildMarketSections', () => {
-  it('leads with favorites and lists each market once', () => {
+  test('leads with favorites and lists each market once', () => {
     expect(buildSectionIds(['XNYS', 'XHKG', 'XTKS'], ['XTKS'])).toEqual([
       ['favorites', ['XTKS']],
       ['americas', ['XNYS']],
@@ -28,13 +28,13 @@ describe('buildMarketSections', () => {
     ]);
   });
 
-  it('omits a favorite that a filter has removed', () => {
+  test('omits a favorite that a filter has removed', () => {
     expect(buildSectionIds(['XLON'], ['XTKS'])).toEqual([['europe', ['XLON']]]);
   });
 });
 
 describe('filterOpenMarkets', () => {
-  it('lists the Americas and Europe on Tuesday at 15:00 in London', () => {
+  test('lists the Americas and Europe on Tuesday at 15:00 in London', () => {
     expect(
       toIds(
         filterOpenMarkets(allMarkets, Date.parse('2027-01-12T15:00Z')),
@@ -42,7 +42,7 @@ describe('filterOpenMarkets', () => {
     ).toBe('XNYS XNAS XTSE BVMF XLON XETR XPAR XAMS XSWX XMIL XMAD');
   });
 
-  it('excludes lunch breaks and the overnight session', () => {
+  test('excludes lunch breaks and the overnight session', () => {
     expect(
       toIds(filterOpenMarkets(allMarkets, Date.parse('2027-01-12T04:30Z'))),
     ).toEqual(['XTKS', 'XKRX', 'XNSE', 'XASX']);
@@ -50,7 +50,7 @@ describe('filterOpenMarkets', () => {
 });
 
 describe('findNextToOpen', () => {
-  it('finds Sydney at the weekend', () => {
+  test('finds Sydney at the weekend', () => {
     expect(
       findNextToOpen(allMarkets, Date.parse('2027-01-16T12:00Z')).exchange.id,
     ).toBe('XASX');

@@ -16,7 +16,7 @@ function searchIds(query) {
 }
 
 describe('searchMarkets', () => {
-  it.each([
+  test.each([
     ['a code', 'hkex', ['XHKG']],
     ['a MIC', 'XTSE', ['XTSE']],
     ['a name', 'euronext', ['XPAR', 'XAMS', 'XMIL']],
@@ -40,7 +40,7 @@ describe('searchMarkets', () => {
     expect(searchIds(query)).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['TSE', 'XTKS'],
     ['SSE', 'XSHG'],
     ['NSE', 'XNSE'],
@@ -48,14 +48,14 @@ describe('searchMarkets', () => {
     expect(searchIds(query)).toEqual([expectedId]);
   });
 
-  it.each(['', ' \u3000'])(
+  test.each(['', ' \u3000'])(
     'lists every market for the blank query %j',
     query => {
       expect(searchIds(query)).toHaveLength(18);
     },
   );
 
-  it.each(['atlantis', '.*', '('])('finds nothing for %s', query => {
+  test.each(['atlantis', '.*', '('])('finds nothing for %s', query => {
     expect(searchIds(query)).toEqual([]);
   });
 });

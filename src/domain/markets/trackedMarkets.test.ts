@@ -10,17 +10,17 @@ function getTrackedIds(favoriteExchangeIds, alarms = []) {
 }
 
 describe('getTrackedMarkets', () => {
-  it('joins favorites, the pinned market and markets with an alarm', () => {
+  test('joins favorites, the pinned market and markets with an alarm', () => {
     expect(
       getTrackedIds(['XLON'], [createStoredAlarm({ exchangeId: 'XASX' })]),
     ).toEqual(['XLON', 'XNYS', 'XASX']);
   });
 
-  it('lists a market once', () => {
+  test('lists a market once', () => {
     expect(getTrackedIds(['XNYS'], [createStoredAlarm()])).toEqual(['XNYS']);
   });
 
-  it('ignores a disabled alarm', () => {
+  test('ignores a disabled alarm', () => {
     expect(
       getTrackedIds(
         [],
@@ -29,17 +29,17 @@ describe('getTrackedMarkets', () => {
     ).toEqual(['XNYS']);
   });
 
-  it('ignores an exchange that is not in the bundle', () => {
+  test('ignores an exchange that is not in the bundle', () => {
     expect(getTrackedIds(['XXXX'])).toEqual(['XNYS']);
   });
 });
 
 describe('getPinnedMarket', () => {
-  it('returns the pinned exchange', () => {
+  test('returns the pinned exchange', () => {
     expect(getPinnedMarket(schedule, 'XTKS').exchange.id).toBe('XTKS');
   });
 
-  it('falls back to the first exchange', () => {
+  test('falls back to the first exchange', () => {
     expect(getPinnedMarket(schedule, 'XXXX').exchange.id).toBe('XNYS');
   });
 });

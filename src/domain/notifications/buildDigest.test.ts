@@ -14,7 +14,7 @@ function getDigestLines(date, options = {}) {
 }
 
 describe('the digest', () => {
-  it('lists the opens of the next 24 hours in order', () => {
+  test('lists the opens of the next 24 hours in order', () => {
     expect(
       listDigests('2027-01-12', { trackedIds: ['XNYS', 'XLON', 'XTKS'] }),
     ).toMatchObject([
@@ -27,7 +27,7 @@ describe('the digest', () => {
     ]);
   });
 
-  it('lists closures before opens', () => {
+  test('lists closures before opens', () => {
     expect(
       getDigestLines('2027-01-18', { trackedIds: ['XLON', 'XNYS'] }),
     ).toEqual([
@@ -36,7 +36,7 @@ describe('the digest', () => {
     ]);
   });
 
-  it('lists decisions after opens', () => {
+  test('lists decisions after opens', () => {
     expect(getDigestLines('2027-03-17')).toEqual([
       'NYSE: Opens 13:30',
       'Fed rate decision: 18:00',
@@ -44,14 +44,14 @@ describe('the digest', () => {
     ]);
   });
 
-  it('lists shifts last', () => {
+  test('lists shifts last', () => {
     expect(getDigestLines('2027-03-15')).toEqual([
       'NYSE: Opens 13:30',
       'NYSE opens 1 hour earlier from Monday',
     ]);
   });
 
-  it("dates tomorrow's closure, since the market is open today", () => {
+  test("dates tomorrow's closure, since the market is open today", () => {
     expect(
       getDigestLines('2027-03-25', {
         digestTime: '08:30',
@@ -60,7 +60,7 @@ describe('the digest', () => {
     ).toEqual(['LSE: Fri 26 Mar · Good Friday · Closed']);
   });
 
-  it('includes the early close of a session that has already opened', () => {
+  test('includes the early close of a session that has already opened', () => {
     expect(
       getDigestLines('2027-12-24', {
         digestTime: '08:30',
@@ -69,23 +69,23 @@ describe('the digest', () => {
     ).toEqual(['LSE: Fri 24 Dec · Christmas Eve · Closes early, 12:30']);
   });
 
-  it('omits a closure whose usual hours are over', () => {
+  test('omits a closure whose usual hours are over', () => {
     expect(getDigestLines('2027-01-11', { trackedIds: ['XTKS'] })).toEqual([
       'TSE: Opens Tue 00:00',
     ]);
   });
 
-  it('is not sent on an empty day', () => {
+  test('is not sent on an empty day', () => {
     expect(listDigests('2027-01-16')).toEqual([]);
   });
 
-  it('moves forward from a skipped time', () => {
+  test('moves forward from a skipped time', () => {
     expect(
       listDigests('2027-03-28', { digestTime: '01:30', trackedIds: ['XTKS'] }),
     ).toMatchObject([{ fireAt: '2027-03-28T01:30:00Z' }]);
   });
 
-  it('is still due after a skipped time has moved it past midnight', () => {
+  test('is still due after a skipped time has moved it past midnight', () => {
     // Nuuk skips from 23:00 on Saturday to midnight, at 01:00 UTC.
     const options = {
       digestTime: '23:30',
@@ -97,7 +97,7 @@ describe('the digest', () => {
     ).toMatchObject([{ fireAt: '2027-03-28T01:30:00Z' }]);
   });
 
-  it('fires once at a repeated time', () => {
+  test('fires once at a repeated time', () => {
     expect(
       listDigests('2027-10-31', { digestTime: '01:30', trackedIds: ['XTKS'] }),
     ).toMatchObject([{ fireAt: '2027-10-31T00:30:00Z' }]);

@@ -7,7 +7,7 @@ function listTitles(options, startIso, endIso) {
   ]);
 }
 
-it('lists nothing with the default settings', () => {
+test('lists nothing with the default settings', () => {
   expect(listDueItems({}, '2027-01-01', '2028-01-01')).toEqual([]);
 });
 
@@ -20,7 +20,7 @@ describe('alarms', () => {
     );
   }
 
-  it('give the relative and the absolute time, and link to the market', () => {
+  test('give the relative and the absolute time, and link to the market', () => {
     expect(listAlarmItems({ sound: 'gong' })).toMatchObject([
       {
         fireAt: '2027-01-12T14:25:00Z',
@@ -33,13 +33,13 @@ describe('alarms', () => {
     ]);
   });
 
-  it('ring with the bell for an unknown sound', () => {
+  test('ring with the bell for an unknown sound', () => {
     expect(listAlarmItems({ sound: 'horn' })).toMatchObject([
       { alarmSound: 'bell' },
     ]);
   });
 
-  it("ring on Saturday in Auckland for Friday's open", () => {
+  test("ring on Saturday in Auckland for Friday's open", () => {
     const options = {
       alarms: [createStoredAlarm()],
       timeZone: 'Pacific/Auckland',
@@ -51,7 +51,7 @@ describe('alarms', () => {
 });
 
 describe('DST alerts', () => {
-  it('follow both zones for a user in London', () => {
+  test('follow both zones for a user in London', () => {
     expect(listTitles({ dstAlerts: true }, '2027-01-01', '2027-07-01')).toEqual(
       [
         ['2027-03-13T18:00:00Z', 'NYSE opens 1 hour earlier from Monday'],
@@ -62,7 +62,7 @@ describe('DST alerts', () => {
     );
   });
 
-  it("use the user's own days in Sydney", () => {
+  test("use the user's own days in Sydney", () => {
     expect(
       listTitles(
         { dstAlerts: true, timeZone: 'Australia/Sydney' },
@@ -77,7 +77,7 @@ describe('DST alerts', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['Europe/London', '2027-03-14', 'NYSE: Opens Mon 13:30'],
     ['Europe/London', '2027-03-28', 'NYSE: Opens Mon 14:30'],
     ['Australia/Sydney', '2027-03-15', 'NYSE: Opens Tue 00:30'],
@@ -88,7 +88,7 @@ describe('DST alerts', () => {
     ).toMatchObject([{ body, url: 'bellhour://market/XNYS' }]);
   });
 
-  it('come once when the opening moves on the day of the clock change', () => {
+  test('come once when the opening moves on the day of the clock change', () => {
     const options = {
       dstAlerts: true,
       timeZone: 'America/Los_Angeles',
@@ -99,7 +99,7 @@ describe('DST alerts', () => {
     ]);
   });
 
-  it('merge markets with the same shift', () => {
+  test('merge markets with the same shift', () => {
     const options = { dstAlerts: true, trackedIds: ['XNYS', 'XLON', 'XTSE'] };
     expect(listDueItems(options, '2027-03-13', '2027-03-14')).toMatchObject([
       {
@@ -109,7 +109,7 @@ describe('DST alerts', () => {
     ]);
   });
 
-  it('keep shifts of different sizes apart', () => {
+  test('keep shifts of different sizes apart', () => {
     const options = {
       dstAlerts: true,
       timeZone: 'Australia/Lord_Howe',
@@ -123,7 +123,7 @@ describe('DST alerts', () => {
 });
 
 describe('overlap alerts', () => {
-  it('fire at the start of both overlaps', () => {
+  test('fire at the start of both overlaps', () => {
     expect(
       listDueItems({ overlapAlerts: true }, '2027-03-15', '2027-03-16'),
     ).toMatchObject([
@@ -140,7 +140,7 @@ describe('overlap alerts', () => {
     ]);
   });
 
-  it('skip an overlap in progress', () => {
+  test('skip an overlap in progress', () => {
     expect(
       listDueItems({ overlapAlerts: true }, '2027-01-12T15:00Z', '2027-01-13'),
     ).toEqual([]);
@@ -148,7 +148,7 @@ describe('overlap alerts', () => {
 });
 
 describe('rate decision reminders', () => {
-  it('fire 15 minutes before', () => {
+  test('fire 15 minutes before', () => {
     expect(
       listDueItems({ cbAlerts: true }, '2027-01-27', '2027-01-27T18:46Z'),
     ).toMatchObject([
@@ -161,7 +161,7 @@ describe('rate decision reminders', () => {
     ]);
   });
 
-  it('fire at 11:15 in Tokyo for the Bank of Japan, with an estimated time', () => {
+  test('fire at 11:15 in Tokyo for the Bank of Japan, with an estimated time', () => {
     expect(
       listDueItems({ cbAlerts: true }, '2027-01-22', '2027-01-23'),
     ).toMatchObject([
@@ -173,7 +173,7 @@ describe('rate decision reminders', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [false, true, 'decision:BOE:2027-02-04'],
     [true, false, 'decision:ECB:2027-02-04'],
   ])(
@@ -199,7 +199,7 @@ describe('holiday reminders', () => {
     );
   }
 
-  it.each([
+  test.each([
     ['Europe/London', 'holiday:XNYS:2027-01-18', '2027-01-17T18:00:00Z'],
     // The opening is on Tuesday at 03:30 in Auckland.
     ['Pacific/Auckland', 'holiday:XNYS:2027-01-18', '2027-01-18T05:00:00Z'],
@@ -214,7 +214,7 @@ describe('holiday reminders', () => {
     },
   );
 
-  it.each([
+  test.each([
     [
       'holiday:XNYS:2027-03-26',
       'NYSE is closed tomorrow',
@@ -241,7 +241,7 @@ describe('holiday reminders', () => {
     ]);
   });
 
-  it('ignore a key that is not in the bundle', () => {
+  test('ignore a key that is not in the bundle', () => {
     expect(listReminders('holiday:XNYS:2027-01-19', 'Europe/London')).toEqual(
       [],
     );

@@ -18,7 +18,7 @@ function listKindsAndTimes({ notifications }) {
 }
 
 describe('planNotifications', () => {
-  it('gives the last slot to a reminder, a day before the queue runs out', () => {
+  test('gives the last slot to a reminder, a day before the queue runs out', () => {
     expect(listKindsAndTimes(planAlarms([5], 4))).toEqual([
       ['alarm', '2027-01-12T14:25:00Z'],
       ['alarm', '2027-01-13T14:25:00Z'],
@@ -27,27 +27,27 @@ describe('planNotifications', () => {
     ]);
   });
 
-  it('reports the first notification that does not fit', () => {
+  test('reports the first notification that does not fit', () => {
     expect(toIso(planAlarms([5], 4).firstUnscheduledMs)).toBe(
       '2027-01-15T14:25:00Z',
     );
   });
 
-  it('reminds with the last notification when the queue lasts less than a day', () => {
+  test('reminds with the last notification when the queue lasts less than a day', () => {
     expect(listKindsAndTimes(planAlarms([30, 20, 10], 3)).pop()).toEqual([
       'refill',
       '2027-01-12T14:10:00Z',
     ]);
   });
 
-  it('reminds before an instant whose notifications do not all fit', () => {
+  test('reminds before an instant whose notifications do not all fit', () => {
     expect(listKindsAndTimes(planAlarms([30, 10, 10], 3)).pop()).toEqual([
       'refill',
       '2027-01-12T14:00:00Z',
     ]);
   });
 
-  it('adds no reminder when the notifications fit exactly', () => {
+  test('adds no reminder when the notifications fit exactly', () => {
     const input = createPlanInput({
       reminders: { 'holiday:XNYS:2027-01-18': true },
     });
@@ -56,7 +56,7 @@ describe('planNotifications', () => {
     ]);
   });
 
-  it('prefers an alarm to an alert for the same instant', () => {
+  test('prefers an alarm to an alert for the same instant', () => {
     const input = createPlanInput({
       alarms: [createStoredAlarm({ exchangeId: 'XLON', offsetMin: 0 })],
       overlapAlerts: true,
@@ -66,7 +66,7 @@ describe('planNotifications', () => {
     );
   });
 
-  it('plans nothing without slots', () => {
+  test('plans nothing without slots', () => {
     expect(planAlarms([5], 0).notifications).toEqual([]);
   });
 });
@@ -113,13 +113,13 @@ describe('for any alarms, alerts, zone and start time', () => {
     );
   }
 
-  it('the plan fills 60 slots with distinct ids', () => {
+  test('the plan fills 60 slots with distinct ids', () => {
     assertProperty(({ notifications }) => {
       expect(new Set(notifications.map(({ id }) => id)).size).toBe(60);
     });
   });
 
-  it('everything before the first unscheduled instant is planned', () => {
+  test('everything before the first unscheduled instant is planned', () => {
     assertProperty(({ notifications, firstUnscheduledMs }, input, startMs) => {
       const due = listDueNotifications(input, {
         startMs,
@@ -131,7 +131,7 @@ describe('for any alarms, alerts, zone and start time', () => {
     });
   });
 
-  it('the reminder is ahead, and precedes the first unscheduled instant', () => {
+  test('the reminder is ahead, and precedes the first unscheduled instant', () => {
     assertProperty(({ notifications, firstUnscheduledMs }, _input, startMs) => {
       const { fireAtMs } = notifications.find(({ kind }) => kind === 'refill');
       return startMs <= fireAtMs && fireAtMs < firstUnscheduledMs;

@@ -26,13 +26,13 @@ function createPending(options, context = {}) {
 describe('the difference from the pending items', () => {
   const pending = createPending(ONE_ALARM);
 
-  it('is empty when nothing has changed', () => {
+  test('is empty when nothing has changed', () => {
     expect(
       planUpdate(ONE_ALARM, '2027-01-12T13:00Z', { pending }),
     ).toMatchObject({ idsToCancel: [], itemsToSchedule: [] });
   });
 
-  it('adds one item and moves the reminder after a delivery', () => {
+  test('adds one item and moves the reminder after a delivery', () => {
     const { itemsToSchedule } = planUpdate(ONE_ALARM, '2027-01-12T15:00Z', {
       pending: pending.slice(1),
     });
@@ -45,7 +45,7 @@ describe('the difference from the pending items', () => {
     ]);
   });
 
-  it('replaces items whose text has changed', () => {
+  test('replaces items whose text has changed', () => {
     const localizer = createTestLocalizer({ timeZone: 'Asia/Tokyo' });
     expect(
       planUpdate(ONE_ALARM, NOON, { pending, localizer }).itemsToSchedule[0],
@@ -55,11 +55,11 @@ describe('the difference from the pending items', () => {
     });
   });
 
-  it('cancels everything when the only alarm is deleted', () => {
+  test('cancels everything when the only alarm is deleted', () => {
     expect(planUpdate({}, NOON, { pending }).idsToCancel).toHaveLength(60);
   });
 
-  it('is the whole queue when it must be recreated', () => {
+  test('is the whole queue when it must be recreated', () => {
     expect(
       planUpdate(ONE_ALARM, NOON, { pending, shouldRecreate: true })
         .itemsToSchedule,
@@ -70,7 +70,7 @@ describe('the difference from the pending items', () => {
 describe('an alarm that is due at 14:25', () => {
   const pending = createPending(ONE_ALARM);
 
-  it.each([
+  test.each([
     ['just outside the scheduling margin', '2027-01-12T14:24:57Z'],
     ['about to fire', '2027-01-12T14:24:59Z'],
     ['at its instant', '2027-01-12T14:25:00Z'],
@@ -79,13 +79,13 @@ describe('an alarm that is due at 14:25', () => {
     expect(planUpdate(ONE_ALARM, now, { pending }).idsToCancel).toEqual([]);
   });
 
-  it('is cancelled when an hour overdue', () => {
+  test('is cancelled when an hour overdue', () => {
     expect(
       planUpdate(ONE_ALARM, '2027-01-12T15:25Z', { pending }).idsToCancel,
     ).toEqual([FIRST_ID]);
   });
 
-  it.each([
+  test.each([
     ['deleted', []],
     ['moved', [createStoredAlarm({ offsetMin: 10 })]],
   ])('is cancelled when its alarm is %s', (_name, alarms) => {
@@ -94,7 +94,7 @@ describe('an alarm that is due at 14:25', () => {
     ).toContain(FIRST_ID);
   });
 
-  it('is not scheduled again in the past when the queue is recreated', () => {
+  test('is not scheduled again in the past when the queue is recreated', () => {
     const { itemsToSchedule } = planUpdate(ONE_ALARM, '2027-01-12T14:26Z', {
       pending,
       shouldRecreate: true,
@@ -102,7 +102,7 @@ describe('an alarm that is due at 14:25', () => {
     expect(toIso(itemsToSchedule[0].fireAtMs)).toBe('2027-01-13T14:25:00Z');
   });
 
-  it('still occupies a slot while overdue', () => {
+  test('still occupies a slot while overdue', () => {
     expect(
       planUpdate(ONE_ALARM, '2027-01-12T14:26Z', {
         pending,
@@ -113,7 +113,7 @@ describe('an alarm that is due at 14:25', () => {
 });
 
 describe('other pending items', () => {
-  it('an overdue alert is kept', () => {
+  test('an overdue alert is kept', () => {
     const options = { overlapAlerts: true };
     expect(
       planUpdate(options, '2027-01-12T15:00Z', {
@@ -122,23 +122,23 @@ describe('other pending items', () => {
     ).toEqual([]);
   });
 
-  it('the test notification is kept', () => {
+  test('the test notification is kept', () => {
     const pending = createPending({}, { shouldSendTest: true });
     expect(
       planUpdate({}, '2027-01-12T12:00:01Z', { pending }).idsToCancel,
     ).toEqual([]);
   });
 
-  it('the test notification counts toward the 60', () => {
+  test('the test notification counts toward the 60', () => {
     expect(createPending(ONE_ALARM, { shouldSendTest: true })).toHaveLength(60);
   });
 
-  it('reserved slots count toward the 60', () => {
+  test('reserved slots count toward the 60', () => {
     expect(createPending(ONE_ALARM, { reservedSlotCount: 4 })).toHaveLength(56);
   });
 });
 
-it('says in the reminder until when alarms are set', () => {
+test('says in the reminder until when alarms are set', () => {
   expect(createPending(ONE_ALARM).pop()).toMatchObject({
     body: 'They are set until Wed 14:25. Opening the app sets the next ones.',
     url: 'bellhour://alarms',

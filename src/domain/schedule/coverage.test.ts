@@ -6,25 +6,25 @@ function isStaleAt(now, options) {
 }
 
 describe('isScheduleStale', () => {
-  it('is false 31 days before the coverage of a tracked exchange ends', () => {
+  test('is false 31 days before the coverage of a tracked exchange ends', () => {
     expect(isStaleAt('2027-11-30T23:59Z', { trackedIds: ['XTKS'] })).toBe(
       false,
     );
   });
 
-  it('is true 30 days before the coverage of a tracked exchange ends', () => {
+  test('is true 30 days before the coverage of a tracked exchange ends', () => {
     expect(isStaleAt('2027-12-01T00:00Z', { trackedIds: ['XTKS'] })).toBe(true);
   });
 
-  it('ignores untracked exchanges and banks without reminders', () => {
+  test('ignores untracked exchanges and banks without reminders', () => {
     expect(isStaleAt('2027-12-10', {})).toBe(false);
   });
 
-  it('counts every bank while decision alerts are on', () => {
+  test('counts every bank while decision alerts are on', () => {
     expect(isStaleAt('2027-12-20', { cbAlerts: true })).toBe(true);
   });
 
-  it('counts a bank with one upcoming reminder', () => {
+  test('counts a bank with one upcoming reminder', () => {
     expect(
       isStaleAt('2027-12-10', {
         reminders: { 'decision:BOE:2027-12-16': true },
@@ -32,7 +32,7 @@ describe('isScheduleStale', () => {
     ).toBe(true);
   });
 
-  it('ignores a reminder for a bank with longer coverage', () => {
+  test('ignores a reminder for a bank with longer coverage', () => {
     expect(
       isStaleAt('2027-12-10', {
         reminders: { 'decision:ECB:2027-12-16': true },
@@ -42,7 +42,7 @@ describe('isScheduleStale', () => {
 });
 
 describe('isBeyondCoverage', () => {
-  it.each([
+  test.each([
     ['2027-12-31T14:59Z', false],
     ['2027-12-31T15:00Z', true],
   ])("changes at the exchange's midnight: %s", (now, expected) => {

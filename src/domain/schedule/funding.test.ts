@@ -5,7 +5,7 @@ import { getNextFundingMs, listFundingTimes } from './funding';
 const { funding } = builtInBundle;
 
 describe('funding', () => {
-  it('settles every 8 hours, also on a holiday weekend', () => {
+  test('settles every 8 hours, also on a holiday weekend', () => {
     expect(
       listFundingTimes(funding, toRange('2027-12-25', '2027-12-26')).map(toIso),
     ).toEqual([
@@ -15,7 +15,7 @@ describe('funding', () => {
     ]);
   });
 
-  it('counts to the following time at a funding instant', () => {
+  test('counts to the following time at a funding instant', () => {
     expect(
       toIso(getNextFundingMs(funding, Date.parse('2027-01-12T16:00Z'))),
     ).toBe('2027-01-13T00:00:00Z');

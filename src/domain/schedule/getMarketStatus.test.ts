@@ -10,7 +10,7 @@ function getStatusAt(exchangeId, now) {
 }
 
 describe('status and countdown', () => {
-  it.each([
+  test.each([
     [
       'XTKS',
       'lunch break counts down to the 12:30 resume',
@@ -229,7 +229,7 @@ describe('status and countdown', () => {
     ]);
   });
 
-  it('throws for an unknown exchange', () => {
+  test('throws for an unknown exchange', () => {
     expect(() => getStatusAt('XXXX', '2027-01-12')).toThrow(
       'exchangeId XXXX is not in the schedule',
     );
@@ -237,7 +237,7 @@ describe('status and countdown', () => {
 });
 
 describe('progress', () => {
-  it.each([
+  test.each([
     ['runs across lunch', 'XTKS', '2027-01-12T02:45Z', 0.423],
     ['is 0 at the open', 'XNYS', '2027-01-12T14:30Z', 0],
     ["runs to a half day's close", 'XNYS', '2027-11-26T16:15Z', 0.5],
@@ -275,13 +275,13 @@ describe('for any exchange and minute of 2027 and 2028', () => {
     );
   }
 
-  it('the countdown targets a later instant', () => {
+  test('the countdown targets a later instant', () => {
     assertProperty(
       (nowMs, getStatus) => getStatus(nowMs).countdownTargetMs > nowMs,
     );
   });
 
-  it('regular trading starts or stops exactly at the target', () => {
+  test('regular trading starts or stops exactly at the target', () => {
     assertProperty((nowMs, getStatus) => {
       const { status, countdownTargetMs } = getStatus(nowMs);
       const isOpen = status === 'open';
@@ -290,14 +290,14 @@ describe('for any exchange and minute of 2027 and 2028', () => {
     });
   });
 
-  it('the next interval starts where this one ends', () => {
+  test('the next interval starts where this one ends', () => {
     assertProperty((nowMs, getStatus) => {
       const { endMs } = getStatus(nowMs).interval;
       return getStatus(endMs).interval.startMs === endMs;
     });
   });
 
-  it('cached results equal those of a new schedule', () => {
+  test('cached results equal those of a new schedule', () => {
     assertProperty((nowMs, getStatus, exchangeId) => {
       const { endMs } = getStatus(nowMs).interval;
       expect(getStatus(endMs - 1)).toEqual(

@@ -7,13 +7,13 @@ function getIntervalAt(exchangeId, now) {
 }
 
 describe('getStatusInterval', () => {
-  it('returns the same object until the interval ends', () => {
+  test('returns the same object until the interval ends', () => {
     expect(getIntervalAt('XNYS', '2027-01-12T14:30Z')).toBe(
       getIntervalAt('XNYS', '2027-01-12T20:59:59Z'),
     );
   });
 
-  it.each([
+  test.each([
     ['2027-01-18T04:59:59Z', undefined],
     ['2027-01-18T05:00:00Z', 'Martin Luther King Jr. Day'],
     ['2027-01-19T01:59:59Z', 'Martin Luther King Jr. Day'],
@@ -27,7 +27,7 @@ describe('getStatusInterval', () => {
 });
 
 describe('getNextPhaseInterval', () => {
-  it.each([
+  test.each([
     ['XNYS', '2027-01-12T05:00Z', 'preMarket', '2027-01-12T09:00:00Z'],
     ['XNYS', '2027-01-15T21:05Z', 'closed', '2027-01-16T01:00:00Z'],
     ['XNYS', '2027-01-16T12:00Z', 'overnight', '2027-01-19T02:00:00Z'],
@@ -48,7 +48,7 @@ describe('getNextPhaseInterval', () => {
 });
 
 describe('futures', () => {
-  it.each([
+  test.each([
     [
       'open on Sunday at 17:00 in Chicago',
       '2027-01-10T22:59Z',

@@ -2,7 +2,7 @@ import { getMarket } from '../../../test/planFixtures';
 import { listHolidayEntries, listUpcomingHolidays } from './holidays';
 
 describe('listHolidayEntries', () => {
-  it.each([
+  test.each([
     ['XNYS', '2027-01-18', 'closed'],
     ['XHKG', '2027-02-05', 'earlyClose'],
     ['BVMF', '2027-02-10', 'lateOpen'],
@@ -16,7 +16,7 @@ describe('listHolidayEntries', () => {
 });
 
 describe('listUpcomingHolidays', () => {
-  it("starts with today's holiday in the exchange's zone", () => {
+  test("starts with today's holiday in the exchange's zone", () => {
     const holidays = listUpcomingHolidays(
       getMarket('XNYS'),
       Date.parse('2027-01-19T01:00Z'),

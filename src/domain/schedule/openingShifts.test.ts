@@ -11,7 +11,7 @@ function listShiftsOfYear(exchangeId, timeZone) {
 }
 
 describe('listPendingShifts', () => {
-  it('lists the changes of both zones', () => {
+  test('lists the changes of both zones', () => {
     expect(listShiftsOfYear('XNYS', 'Europe/London')).toEqual([
       ['2027-03-15T13:30:00Z', -60],
       ['2027-03-29T13:30:00Z', 60],
@@ -20,21 +20,21 @@ describe('listPendingShifts', () => {
     ]);
   });
 
-  it('skips a holiday to the first moved opening', () => {
+  test('skips a holiday to the first moved opening', () => {
     expect(listShiftsOfYear('XLON', 'Asia/Kolkata')[0]).toEqual([
       '2027-03-30T07:00:00Z',
       -60,
     ]);
   });
 
-  it('takes the size from the UTC offsets', () => {
+  test('takes the size from the UTC offsets', () => {
     expect(listShiftsOfYear('XTKS', 'Australia/Lord_Howe')).toEqual([
       ['2027-04-05T00:00:00Z', -30],
       ['2027-10-04T00:00:00Z', 30],
     ]);
   });
 
-  it.each([
+  test.each([
     ['zones that change at one instant', 'XETR', 'Europe/London'],
     ['zones that change hours apart', 'XNYS', 'America/Los_Angeles'],
     ['one-off late opens', 'XKRX', 'Asia/Tokyo'],
@@ -45,7 +45,7 @@ describe('listPendingShifts', () => {
 });
 
 describe('findNextOpeningShift', () => {
-  it.each([
+  test.each([
     [
       'keeps a shift until its first moved opening',
       '2027-03-15T13:00Z',

@@ -11,7 +11,7 @@ function listLondonHours(date) {
 }
 
 describe('listOverlaps', () => {
-  it.each([
+  test.each([
     ['2027-01-12', '08:00–09:00', '14:30–16:30'],
     ['2027-03-12', '08:00–09:00', '14:30–16:30'],
     ['2027-03-15', '08:00–09:00', '13:30–16:30'],
@@ -28,7 +28,7 @@ describe('listOverlaps', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['a Saturday', '2027-01-16'],
     ['a Sunday', '2027-01-17'],
     ['25 December', '2026-12-25'],
@@ -37,7 +37,7 @@ describe('listOverlaps', () => {
     expect(listLondonHours(date)).toEqual([]);
   });
 
-  it('keeps both on a stock holiday', () => {
+  test('keeps both on a stock holiday', () => {
     expect(listLondonHours('2027-01-18')).toEqual([
       '08:00–09:00',
       '14:30–16:30',
@@ -46,7 +46,7 @@ describe('listOverlaps', () => {
 });
 
 describe('getUpcomingOverlap', () => {
-  it('returns the overlap in progress', () => {
+  test('returns the overlap in progress', () => {
     expect(getUpcomingOverlap(Date.parse('2027-01-12T15:00Z'))).toEqual({
       id: 'londonNewYork',
       firstMarketId: 'london',
@@ -55,7 +55,7 @@ describe('getUpcomingOverlap', () => {
     });
   });
 
-  it('skips a holiday and a weekend for one pair', () => {
+  test('skips a holiday and a weekend for one pair', () => {
     const { startMs } = getUpcomingOverlap(
       Date.parse('2026-12-31T16:30Z'),
       'londonNewYork',

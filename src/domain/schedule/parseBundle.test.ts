@@ -13,15 +13,15 @@ function findRegularSessions(bundle, exchangeId) {
 }
 
 describe('the built-in bundle', () => {
-  it('is valid', () => {
+  test('is valid', () => {
     expect(parseBundle(JSON.stringify(builtInBundle))).toEqual(builtInBundle);
   });
 
-  it('has 18 exchanges', () => {
+  test('has 18 exchanges', () => {
     expect(builtInBundle.exchanges).toHaveLength(18);
   });
 
-  it('has four lunch breaks', () => {
+  test('has four lunch breaks', () => {
     expect(
       builtInBundle.exchanges.filter(({ lunch }) => lunch).map(({ id }) => id),
     ).toEqual(['XTKS', 'XHKG', 'XSHG', 'XSES']);
@@ -29,13 +29,13 @@ describe('the built-in bundle', () => {
 });
 
 describe('parseBundle', () => {
-  it('accepts a property from a newer format', () => {
+  test('accepts a property from a newer format', () => {
     expect(() =>
       parseEditedBundle(bundle => (bundle.holidays[0].note = 'new')),
     ).not.toThrow();
   });
 
-  it('accepts seasonal hours that change over a weekend', () => {
+  test('accepts seasonal hours that change over a weekend', () => {
     expect(() =>
       parseEditedBundle(
         bundle =>
@@ -44,19 +44,19 @@ describe('parseBundle', () => {
     ).not.toThrow();
   });
 
-  it('refuses truncated JSON', () => {
+  test('refuses truncated JSON', () => {
     expect(() =>
       parseBundle(JSON.stringify(builtInBundle).slice(0, -1)),
     ).toThrow(/JSON/);
   });
 
-  it('refuses more than 1,000,000 characters before parsing them', () => {
+  test('refuses more than 1,000,000 characters before parsing them', () => {
     expect(() => parseBundle('x'.repeat(1_000_001))).toThrow(
       'Bundle length 1000001 exceeds 1000000',
     );
   });
 
-  it.each([
+  test.each([
     ['a missing section', bundle => delete bundle.funding, 'funding'],
     ['no exchanges', bundle => (bundle.exchanges = []), 'exchanges'],
     [
@@ -93,7 +93,7 @@ describe('parseBundle', () => {
     expect(() => parseEditedBundle(edit)).toThrow(expectedMessage);
   });
 
-  it.each(['exchanges', 'centralBanks', 'futures'])(
+  test.each(['exchanges', 'centralBanks', 'futures'])(
     'refuses an unknown zone in %s',
     section => {
       expect(() =>
@@ -102,7 +102,7 @@ describe('parseBundle', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['end', 'XNYS', { validThrough: '2027-12-31' }],
     ['have not started', 'XNYS', { validFrom: '9999-01-01' }],
     ['pause between seasons', 'BVMF', { validFrom: '2028-11-13' }],

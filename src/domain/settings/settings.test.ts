@@ -5,7 +5,7 @@ const updatedAt = '2027-01-12T15:00:00.000Z';
 const defaults = getDefaultSettings(builtInBundle.exchanges, 'Europe/London');
 
 describe('getDefaultSettings', () => {
-  it.each([
+  test.each([
     ['Europe/London', ['XNYS', 'XLON', 'XTKS']],
     ['America/New_York', ['XNYS', 'XLON', 'XTKS']],
     ['Pacific/Auckland', ['XNYS', 'XLON', 'XTKS']],
@@ -18,13 +18,13 @@ describe('getDefaultSettings', () => {
     ).toEqual(expected);
   });
 
-  it('pins NYSE', () => {
+  test('pins NYSE', () => {
     expect(defaults.pinnedExchangeId).toBe('XNYS');
   });
 });
 
 describe('resolveSettings', () => {
-  it('replaces only the changed fields', () => {
+  test('replaces only the changed fields', () => {
     const changed = { favoriteExchangeIds: { value: [], updatedAt } };
     expect(resolveSettings(defaults, changed, [])).toEqual({
       ...defaults,
@@ -32,7 +32,7 @@ describe('resolveSettings', () => {
     });
   });
 
-  it('indexes reminder toggles by key', () => {
+  test('indexes reminder toggles by key', () => {
     const reminders = [
       { key: 'decision:FED:2027-01-27', enabled: false, updatedAt },
     ];

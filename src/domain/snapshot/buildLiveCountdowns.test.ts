@@ -14,7 +14,7 @@ function listCountdowns(exchangeId, now, count = 1) {
 }
 
 describe('buildLiveCountdowns', () => {
-  it('counts an open market down to its close', () => {
+  test('counts an open market down to its close', () => {
     expect(listCountdowns('XNYS', '2027-01-12T15:00:00Z')).toMatchObject([
       {
         title: 'NYSE is open',
@@ -27,19 +27,19 @@ describe('buildLiveCountdowns', () => {
     ]);
   });
 
-  it('names no status that ends before the target', () => {
+  test('names no status that ends before the target', () => {
     const [afterHours] = listCountdowns('XNYS', '2027-01-12T22:00:00Z');
 
     expect(afterHours.title).toBe('Until NYSE opens');
   });
 
-  it('names pre-market, which lasts until the open', () => {
+  test('names pre-market, which lasts until the open', () => {
     const [preMarket] = listCountdowns('XNYS', '2027-01-12T12:00:00Z');
 
     expect(preMarket.title).toBe('NYSE is in pre-market');
   });
 
-  it('continues through lunch, the close and the next open', () => {
+  test('continues through lunch, the close and the next open', () => {
     const countdowns = listCountdowns('XTKS', '2027-01-12T01:00:00Z', 4);
 
     expect(countdowns.map(({ target }) => toIso(target * 1000))).toEqual([
@@ -50,7 +50,7 @@ describe('buildLiveCountdowns', () => {
     ]);
   });
 
-  it('skips a weekend and a holiday', () => {
+  test('skips a weekend and a holiday', () => {
     const [, next] = listCountdowns('XNYS', '2027-01-15T15:00:00Z', 2);
 
     expect(next.subtitle).toBe('Opens Tue 14:30');

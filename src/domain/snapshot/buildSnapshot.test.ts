@@ -37,7 +37,7 @@ describe.each([
   ['the snapshot', snapshot => snapshot],
   ["the watch's snapshot", toWatchSnapshot],
 ])('a lookup in %s', (_name, convertSnapshot) => {
-  it('equals getMarketStatus at any instant before the expiry', () => {
+  test('equals getMarketStatus at any instant before the expiry', () => {
     fc.assert(
       fc.property(
         fc.integer({
@@ -67,7 +67,7 @@ describe.each([
 });
 
 describe('buildSnapshot', () => {
-  it('equals getMarketStatus on both sides of every transition', () => {
+  test('equals getMarketStatus on both sides of every transition', () => {
     const snapshot = createTestSnapshot(Date.parse('2027-03-03T15:00:00Z'));
 
     for (const market of snapshot.markets) {
@@ -78,7 +78,7 @@ describe('buildSnapshot', () => {
     }
   });
 
-  it('lasts 45 days even when built just before midnight', () => {
+  test('lasts 45 days even when built just before midnight', () => {
     const { expiresAt } = createTestSnapshot(
       Date.parse('2027-01-12T23:59:59Z'),
     );
@@ -86,13 +86,13 @@ describe('buildSnapshot', () => {
     expect(toIso(expiresAt * 1000)).toBe('2027-02-27T00:00:00Z');
   });
 
-  it('lists every market', () => {
+  test('lists every market', () => {
     expect(createTestSnapshot(NOW_MS).markets.map(({ id }) => id)).toEqual([
       ...schedule.markets.keys(),
     ]);
   });
 
-  it('names a market and gives it a flag', () => {
+  test('names a market and gives it a flag', () => {
     expect(createTestSnapshot(NOW_MS).markets[0]).toMatchObject({
       code: 'NYSE',
       name: 'New York Stock Exchange',
@@ -101,7 +101,7 @@ describe('buildSnapshot', () => {
     });
   });
 
-  it("carries both of the theme's palettes", () => {
+  test("carries both of the theme's palettes", () => {
     const { colors } = createTestSnapshot(NOW_MS);
 
     expect([colors.light.accent, colors.dark.accent]).toEqual([
@@ -110,7 +110,7 @@ describe('buildSnapshot', () => {
     ]);
   });
 
-  it('replaces a pin, and drops a favorite, that the bundle lacks', () => {
+  test('replaces a pin, and drops a favorite, that the bundle lacks', () => {
     expect(
       createTestSnapshot(NOW_MS, {
         pinnedExchangeId: 'GONE',
@@ -122,7 +122,7 @@ describe('buildSnapshot', () => {
     });
   });
 
-  it("writes labels with the readers' placeholders", () => {
+  test("writes labels with the readers' placeholders", () => {
     expect(createTestSnapshot(NOW_MS).labels).toMatchObject({
       targetTimes: { close: 'Closes {time}' },
       daysAndHours: '{days}d {hours}h',
@@ -132,13 +132,13 @@ describe('buildSnapshot', () => {
 });
 
 describe('toWatchSnapshot', () => {
-  it('lasts 21 days', () => {
+  test('lasts 21 days', () => {
     const { expiresAt } = toWatchSnapshot(createTestSnapshot(NOW_MS));
 
     expect(toIso(expiresAt * 1000)).toBe('2027-02-02T15:00:00Z');
   });
 
-  it('stays under 200 kB in every language, through the year', () => {
+  test('stays under 200 kB in every language, through the year', () => {
     const byteCounts = [];
     // A step of 19 days visits every weekday. Late in the day is the worst case.
     for (let dayCount = 0; dayCount < 365; dayCount += 19) {

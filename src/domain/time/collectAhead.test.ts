@@ -9,19 +9,19 @@ function collectDays(days, maxCount) {
 }
 
 describe('collectAhead', () => {
-  it('lists an item on the boundary of two ranges once', () => {
+  test('lists an item on the boundary of two ranges once', () => {
     expect(collectDays([0, 1, 2, 4, 8], 10)).toEqual([0, 1, 2, 4, 8]);
   });
 
-  it('stops at maxCount', () => {
+  test('stops at maxCount', () => {
     expect(collectDays([5, 6, 7], 2)).toEqual([5, 6]);
   });
 
-  it('finds an item two years ahead', () => {
+  test('finds an item two years ahead', () => {
     expect(collectDays([730], 1)).toEqual([730]);
   });
 
-  it('ends when there are no items', () => {
+  test('ends when there are no items', () => {
     expect(collectDays([], 1)).toEqual([]);
   });
 });

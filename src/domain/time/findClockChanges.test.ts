@@ -2,7 +2,7 @@ import { toIso, toRange } from '../../../test/fixtures';
 import { findClockChanges } from './findClockChanges';
 
 describe('findClockChanges', () => {
-  it.each([
+  test.each([
     ['America/New_York', ['2027-03-14T07:00:00Z', '2027-11-07T06:00:00Z']],
     ['Europe/London', ['2027-03-28T01:00:00Z', '2027-10-31T01:00:00Z']],
     ['Australia/Lord_Howe', ['2027-04-03T15:00:00Z', '2027-10-02T15:30:00Z']],
@@ -15,7 +15,7 @@ describe('findClockChanges', () => {
     ).toEqual(expected);
   });
 
-  it("includes the range's start and excludes its end", () => {
+  test("includes the range's start and excludes its end", () => {
     const range = toRange('2027-03-28T01:00Z', '2027-10-31T01:00Z');
     expect(findClockChanges(range, 'Europe/London').map(toIso)).toEqual([
       '2027-03-28T01:00:00Z',

@@ -10,7 +10,7 @@ import {
 } from './zonedTime';
 
 describe('toInstantMs', () => {
-  it.each([
+  test.each([
     [
       'standard time',
       '2027-01-12',
@@ -64,7 +64,7 @@ describe('toInstantMs', () => {
     expect(toIso(toInstantMs(date, time, timeZone))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['Europe/London', '2027-03-28', '01:30', '2027-03-28T01:30:00Z'],
     ['America/New_York', '2027-03-14', '02:30', '2027-03-14T07:30:00Z'],
     ['Australia/Lord_Howe', '2027-10-03', '02:15', '2027-10-02T15:45:00Z'],
@@ -72,7 +72,7 @@ describe('toInstantMs', () => {
     expect(toIso(toInstantMs(date, time, timeZone))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['Europe/London', '2027-10-31', '01:30', '2027-10-31T00:30:00Z'],
     ['America/New_York', '2027-11-07', '01:30', '2027-11-07T05:30:00Z'],
     ['Pacific/Auckland', '2027-04-04', '02:30', '2027-04-03T13:30:00Z'],
@@ -85,19 +85,19 @@ describe('toInstantMs', () => {
 });
 
 describe('getDayRange', () => {
-  it('lasts 23 hours when the clocks go forward', () => {
+  test('lasts 23 hours when the clocks go forward', () => {
     expect(getDayRange('2027-03-28', 'Europe/London')).toEqual(
       toRange('2027-03-28T00:00Z', '2027-03-28T23:00Z'),
     );
   });
 
-  it('lasts 25 hours when the clocks go back', () => {
+  test('lasts 25 hours when the clocks go back', () => {
     expect(getDayRange('2027-10-31', 'Europe/London')).toEqual(
       toRange('2027-10-30T23:00Z', '2027-11-01T00:00Z'),
     );
   });
 
-  it('starts at 01:00 where midnight is skipped', () => {
+  test('starts at 01:00 where midnight is skipped', () => {
     expect(getDayRange('2027-09-05', 'America/Santiago')).toEqual(
       toRange('2027-09-05T04:00Z', '2027-09-06T03:00Z'),
     );
@@ -105,13 +105,13 @@ describe('getDayRange', () => {
 });
 
 describe('zoned dates', () => {
-  it('reads the date in the given zone', () => {
+  test('reads the date in the given zone', () => {
     expect(getZonedDate(Date.parse('2027-01-12T15:00Z'), 'Asia/Tokyo')).toBe(
       '2027-01-13',
     );
   });
 
-  it('excludes the date on which a range ends at midnight', () => {
+  test('excludes the date on which a range ends at midnight', () => {
     expect(
       listZonedDates(toRange('2027-12-31T12:00Z', '2028-01-02T00:00Z'), 'UTC'),
     ).toEqual(['2027-12-31', '2028-01-01']);
@@ -133,7 +133,7 @@ describe('for any hour of 2027', () => {
   );
   const options = { seed: 1, numRuns: 1000 };
 
-  it('the wall clock equals that of Intl', () => {
+  test('the wall clock equals that of Intl', () => {
     fc.assert(
       fc.property(instants, timeZones, (instantMs, timeZone) => {
         const expected = new Date(instantMs).toLocaleString('sv-SE', {
@@ -147,7 +147,7 @@ describe('for any hour of 2027', () => {
     );
   });
 
-  it('the range of its date contains it', () => {
+  test('the range of its date contains it', () => {
     fc.assert(
       fc.property(instants, timeZones, (instantMs, timeZone) => {
         const { startMs, endMs } = getDayRange(

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { NativeGradient } from './NativeGradient';
 
-it.each([
+test.each([
   ['down', { x: 0, y: 1 }],
   ['right', { x: 1, y: 0 }],
 ])('runs %s from the top left corner', (direction, expectedEnd) => {

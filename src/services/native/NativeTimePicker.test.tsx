@@ -37,7 +37,7 @@ beforeEach(() => jest.clearAllMocks());
 describe('on iOS', () => {
   const getWheel = () => screen.getByLabelText('Digest time');
 
-  it('shows the wall time in UTC', () => {
+  test('shows the wall time in UTC', () => {
     renderPicker('ios');
 
     expect(getWheel().props).toMatchObject({
@@ -46,13 +46,13 @@ describe('on iOS', () => {
     });
   });
 
-  it("follows the app's hour format", () => {
+  test("follows the app's hour format", () => {
     renderPicker('ios', false);
 
     expect(getWheel().props.locale).toBe('en-GB@hours=h12');
   });
 
-  it('reports the picked wall time', () => {
+  test('reports the picked wall time', () => {
     renderPicker('ios');
 
     fireEvent(getWheel(), 'change', { nativeEvent: { timestamp: PICKED_MS } });
@@ -69,7 +69,7 @@ describe('on Android', () => {
     return open.mock.calls[0][0];
   }
 
-  it('opens a dialog at the wall time in UTC', () => {
+  test('opens a dialog at the wall time in UTC', () => {
     expect(openDialog()).toMatchObject({
       value: new Date(SEVEN_THIRTY_MS),
       timeZoneName: 'UTC',
@@ -77,7 +77,7 @@ describe('on Android', () => {
     });
   });
 
-  it('reports the picked wall time', () => {
+  test('reports the picked wall time', () => {
     openDialog().onValueChange({}, new Date(PICKED_MS));
 
     expect(onChange.mock.calls).toEqual([['23:05']]);

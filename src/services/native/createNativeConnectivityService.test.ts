@@ -7,14 +7,14 @@ jest.mock('@react-native-community/netinfo', () =>
 
 beforeEach(() => jest.clearAllMocks());
 
-it("turns NetInfo's reachability probe off before any subscription", () => {
+test("turns NetInfo's reachability probe off before any subscription", () => {
   createNativeConnectivityService();
 
   const [configuration] = NetInfo.configure.mock.calls[0];
   expect(configuration.reachabilityShouldRun()).toBe(false);
 });
 
-it.each([
+test.each([
   [true, true],
   [false, false],
   [null, true],

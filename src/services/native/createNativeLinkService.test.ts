@@ -12,7 +12,7 @@ beforeEach(() => {
   Linking.getInitialURL.mockResolvedValue(null);
 });
 
-it("opens the link of an iOS scene's launch", async () => {
+test("opens the link of an iOS scene's launch", async () => {
   const service = createNativeLinkService();
 
   await service.openLaunchUrl('bellhour://alarms');
@@ -20,7 +20,7 @@ it("opens the link of an iOS scene's launch", async () => {
   expect(subscribeUrls(service)).toEqual(['bellhour://alarms']);
 });
 
-it("opens the link of an Android activity's intent", async () => {
+test("opens the link of an Android activity's intent", async () => {
   Linking.getInitialURL.mockResolvedValue('bellhour://calendar');
   const service = createNativeLinkService();
 
@@ -29,7 +29,7 @@ it("opens the link of an Android activity's intent", async () => {
   expect(subscribeUrls(service)).toEqual(['bellhour://calendar']);
 });
 
-it('opens nothing after a plain launch', async () => {
+test('opens nothing after a plain launch', async () => {
   const service = createNativeLinkService();
 
   await service.openLaunchUrl(undefined);
@@ -37,7 +37,7 @@ it('opens nothing after a plain launch', async () => {
   expect(subscribeUrls(service)).toEqual([]);
 });
 
-it('opens a link that arrives while the app runs', () => {
+test('opens a link that arrives while the app runs', () => {
   const urls = subscribeUrls(createNativeLinkService());
 
   const [, handleUrl] = Linking.addEventListener.mock.calls[0];

@@ -31,17 +31,17 @@ jest.mock('../../specs/NativeDeviceClock', () => ({
 
 const { appearance, clock, locale, storage } = createNativeServices();
 
-it('reads back a stored string', () => {
+test('reads back a stored string', () => {
   storage.setString('state', '{}');
 
   expect(storage.getString('state')).toBe('{}');
 });
 
-it('lists the locales as language tags', () => {
+test('lists the locales as language tags', () => {
   expect(locale.getLocales()).toEqual(['en-US', 'fr-FR']);
 });
 
-it('asks the OS for the zone every time', () => {
+test('asks the OS for the zone every time', () => {
   NativeDeviceClock.getTimeZone
     .mockReturnValueOnce('Europe/London')
     .mockReturnValueOnce('Asia/Tokyo');
@@ -52,7 +52,7 @@ it('asks the OS for the zone every time', () => {
   ]);
 });
 
-it('removes the clock subscription on unsubscribe', () => {
+test('removes the clock subscription on unsubscribe', () => {
   const remove = jest.fn();
   NativeDeviceClock.onClockChanged.mockReturnValue({ remove });
 
@@ -61,7 +61,7 @@ it('removes the clock subscription on unsubscribe', () => {
   expect(remove).toHaveBeenCalledTimes(1);
 });
 
-it.each([
+test.each([
   ['dark', 'dark'],
   ['system', 'unspecified'],
 ])('applies the mode %s as the color scheme %s', (mode, expectedScheme) => {

@@ -21,7 +21,7 @@ function shareCard() {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('captures in pixels, whatever the density of the screen', async () => {
+test('captures in pixels, whatever the density of the screen', async () => {
   await shareCard();
 
   expect(captureRef.mock.calls[0][1]).toMatchObject({
@@ -31,13 +31,13 @@ it('captures in pixels, whatever the density of the screen', async () => {
   });
 });
 
-it('writes the image to the internal cache', async () => {
+test('writes the image to the internal cache', async () => {
   await shareCard();
 
   expect(writeFile).toHaveBeenCalledWith('/cache/card.png', 'cG5n', 'base64');
 });
 
-it('opens a share sheet that may be cancelled', async () => {
+test('opens a share sheet that may be cancelled', async () => {
   await shareCard();
 
   expect(Share.open).toHaveBeenCalledWith({
@@ -47,7 +47,7 @@ it('opens a share sheet that may be cancelled', async () => {
   });
 });
 
-it('rejects when the image cannot be written', async () => {
+test('rejects when the image cannot be written', async () => {
   writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
   await expect(shareCard()).rejects.toThrow('ENOSPC');

@@ -29,7 +29,7 @@ function getPlayerKeys(method) {
   return method.mock.calls.map(([playerKey]) => playerKey);
 }
 
-it.each([
+test.each([
   ['android', 'bell'],
   ['ios', '/Bellhour.app/bell.wav'],
 ])('loads the sound on %s as %s', (platform, expectedName) => {
@@ -40,7 +40,7 @@ it.each([
   expect(nativeModule.prepare.mock.calls[0][0]).toBe(expectedName);
 });
 
-it("leaves other apps' audio playing on iOS", () => {
+test("leaves other apps' audio playing on iOS", () => {
   const { service, nativeModule } = loadService('ios');
 
   service.playPreview('bell');
@@ -48,7 +48,7 @@ it("leaves other apps' audio playing on iOS", () => {
   expect(nativeModule.setCategory).toHaveBeenCalledWith('Ambient', false);
 });
 
-it('plays only the latest of two sounds that load together', () => {
+test('plays only the latest of two sounds that load together', () => {
   const { service, nativeModule, finishLoad } = loadService('android');
   service.playPreview('bell');
   service.playPreview('gong');
@@ -59,7 +59,7 @@ it('plays only the latest of two sounds that load together', () => {
   expect(getPlayerKeys(nativeModule.play)).toEqual([1]);
 });
 
-it('releases the playing sound when another starts', () => {
+test('releases the playing sound when another starts', () => {
   const { service, nativeModule, finishLoad } = loadService('android');
   service.playPreview('bell');
   finishLoad(0);
@@ -69,7 +69,7 @@ it('releases the playing sound when another starts', () => {
   expect(getPlayerKeys(nativeModule.release)).toEqual([0]);
 });
 
-it('releases a sound that was stopped while it loaded', () => {
+test('releases a sound that was stopped while it loaded', () => {
   const { service, nativeModule, finishLoad } = loadService('android');
   service.playPreview('bell');
   service.stopPreview();
@@ -79,7 +79,7 @@ it('releases a sound that was stopped while it loaded', () => {
   expect(getPlayerKeys(nativeModule.release)).toEqual([0]);
 });
 
-it('rejects when the sound cannot be loaded', async () => {
+test('rejects when the sound cannot be loaded', async () => {
   const { service, finishLoad } = loadService('android');
   const preview = service.playPreview('bell');
 

@@ -8,7 +8,7 @@ beforeEach(() => {
   relay = createUrlRelay();
 });
 
-it('holds only the latest link until there is a listener', () => {
+test('holds only the latest link until there is a listener', () => {
   relay.emit('bellhour://alarms');
   relay.emit('bellhour://calendar');
 
@@ -17,7 +17,7 @@ it('holds only the latest link until there is a listener', () => {
   expect(listener.mock.calls).toEqual([['bellhour://calendar']]);
 });
 
-it('delivers a held link only once', () => {
+test('delivers a held link only once', () => {
   relay.emit('bellhour://alarms');
   relay.subscribe(jest.fn())();
 
@@ -26,7 +26,7 @@ it('delivers a held link only once', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('holds a link that arrives between two listeners', () => {
+test('holds a link that arrives between two listeners', () => {
   relay.subscribe(jest.fn())();
   relay.emit('bellhour://alarms');
 
@@ -35,7 +35,7 @@ it('holds a link that arrives between two listeners', () => {
   expect(listener.mock.calls).toEqual([['bellhour://alarms']]);
 });
 
-it('keeps the new listener when the old one unsubscribes late', () => {
+test('keeps the new listener when the old one unsubscribes late', () => {
   const unsubscribeOld = relay.subscribe(jest.fn());
   relay.subscribe(listener);
   unsubscribeOld();

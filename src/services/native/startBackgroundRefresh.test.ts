@@ -25,7 +25,7 @@ describe('on iOS', () => {
     return { runTask, handleTimeout };
   }
 
-  it('finishes the task only after the refresh', async () => {
+  test('finishes the task only after the refresh', async () => {
     const task = getCallbacks().runTask('fetch');
     expect(BackgroundFetch.finish).not.toHaveBeenCalled();
 
@@ -34,7 +34,7 @@ describe('on iOS', () => {
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
-  it('finishes the task when the refresh fails', async () => {
+  test('finishes the task when the refresh fails', async () => {
     refresh.mockRejectedValueOnce(new Error('failed'));
 
     await expect(getCallbacks().runTask('fetch')).rejects.toThrow('failed');
@@ -42,7 +42,7 @@ describe('on iOS', () => {
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
   });
 
-  it('finishes the task when its time is up', () => {
+  test('finishes the task when its time is up', () => {
     getCallbacks().handleTimeout('fetch');
 
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
@@ -50,13 +50,13 @@ describe('on iOS', () => {
 });
 
 describe('on Android', () => {
-  it('does not configure in a background launch, which would cancel its job', () => {
+  test('does not configure in a background launch, which would cancel its job', () => {
     launchApp('android', 'background');
 
     expect(BackgroundFetch.configure).not.toHaveBeenCalled();
   });
 
-  it('configures a job that outlives the process in a foreground launch', () => {
+  test('configures a job that outlives the process in a foreground launch', () => {
     launchApp('android', 'active');
 
     expect(BackgroundFetch.configure.mock.calls[0][0]).toMatchObject({
@@ -66,7 +66,7 @@ describe('on Android', () => {
     });
   });
 
-  it('configures when a background launch comes to the foreground', () => {
+  test('configures when a background launch comes to the foreground', () => {
     launchApp('android', 'background');
 
     const [, handleChange] = AppState.addEventListener.mock.calls[0];
@@ -75,7 +75,7 @@ describe('on Android', () => {
     expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     [false, 1],
     [true, 0],
   ])(

@@ -44,14 +44,14 @@ function deliverUntil({ services: { notifications } }, now) {
 }
 
 describe('the queue follows', () => {
-  it('a new alarm', async () => {
+  test('a new alarm', async () => {
     const device = await createDeviceWithAlarms([5]);
     expect(deliverUntil(device, '2027-01-14')).toEqual([
       '2027-01-13T14:25:00Z',
     ]);
   });
 
-  it('an edit', async () => {
+  test('an edit', async () => {
     const device = await createDeviceWithAlarms([5]);
     const [alarm] = selectAlarms(device.store.getState());
     await dispatchAndWait(device, saveAlarm({ ...alarm, offsetMin: 120 }));
@@ -60,14 +60,14 @@ describe('the queue follows', () => {
     ]);
   });
 
-  it('a disabled alarm', async () => {
+  test('a disabled alarm', async () => {
     const device = await createDeviceWithAlarms([5]);
     const [alarm] = selectAlarms(device.store.getState());
     await dispatchAndWait(device, saveAlarm({ ...alarm, enabled: false }));
     expect(device.services.notifications.pending).toEqual([]);
   });
 
-  it('a deletion during a replan', async () => {
+  test('a deletion during a replan', async () => {
     const device = createTestDevice();
     device.store.dispatch(createAlarm(createDraft()));
     await Promise.resolve();
@@ -78,7 +78,7 @@ describe('the queue follows', () => {
     expect(device.services.notifications.pending).toEqual([]);
   });
 
-  it('a change of zone, keeping the instant', async () => {
+  test('a change of zone, keeping the instant', async () => {
     const device = await createDeviceWithAlarms([5]);
     device.services.clock.setTimeZone('Asia/Kolkata');
     await dispatchAndWait(device, refreshDeviceState());
@@ -88,7 +88,7 @@ describe('the queue follows', () => {
     });
   });
 
-  it('a change of clock format', async () => {
+  test('a change of clock format', async () => {
     const device = await createDeviceWithAlarms([5]);
     await dispatchAndWait(device, changeSetting('use24h', false));
     expect(device.services.notifications.pending[0].body).toMatch(
@@ -96,7 +96,7 @@ describe('the queue follows', () => {
     );
   });
 
-  it('the live countdown, which takes four slots', async () => {
+  test('the live countdown, which takes four slots', async () => {
     const device = await createDeviceWithAlarms([5], { tier: 'pro' });
     await dispatchAndWait(device, liveCountdownChanged('XNYS'));
     expect(device.services.notifications.pending).toHaveLength(56);
@@ -104,7 +104,7 @@ describe('the queue follows', () => {
 });
 
 describe('delivery', () => {
-  it('alerts a user in London at 18:00 on the day before the US clock change', async () => {
+  test('alerts a user in London at 18:00 on the day before the US clock change', async () => {
     const device = createTestDevice({ now: '2027-03-13T09:00:00Z' });
     await dispatchAndWait(device, changeSetting('dstAlerts', true));
     device.services.notifications.advanceTo(Date.parse('2027-03-13T23:00Z'));
@@ -116,7 +116,7 @@ describe('delivery', () => {
     ]);
   });
 
-  it('rings the second of two simultaneous alarms after the first triggers a replan', async () => {
+  test('rings the second of two simultaneous alarms after the first triggers a replan', async () => {
     const device = await createDeviceWithAlarms([5, 5]);
     const { clock, notifications } = device.services;
     clock.advanceTo(Date.parse('2027-01-13T14:25:01Z'));
@@ -128,7 +128,7 @@ describe('delivery', () => {
     ]);
   });
 
-  it('sends the test notification after five seconds', async () => {
+  test('sends the test notification after five seconds', async () => {
     const device = createTestDevice();
     await dispatchAndWait(
       device,
@@ -139,14 +139,14 @@ describe('delivery', () => {
     ]);
   });
 
-  it('never exceeds 60 pending items while alarms are added', async () => {
+  test('never exceeds 60 pending items while alarms are added', async () => {
     const { services } = await createDeviceWithAlarms([5, 10, 15, 20], {
       tier: 'pro',
     });
     expect(services.notifications.maxPendingCount).toBe(60);
   });
 
-  it("leaves an alarm's updatedAt unchanged", async () => {
+  test("leaves an alarm's updatedAt unchanged", async () => {
     const device = await createDeviceWithAlarms([5]);
     deliverUntil(device, '2027-01-20');
     await dispatchAndWait(device, replanNotifications());
@@ -170,7 +170,7 @@ describe('when Pro expires', () => {
     return deliverUntil(device, '2027-01-14').map(iso => iso.slice(11, 16));
   }
 
-  it('only the three oldest alarms ring, without the digest', async () => {
+  test('only the three oldest alarms ring, without the digest', async () => {
     expect(listDeliveredTimes(await createExpiredDevice())).toEqual([
       '13:50',
       '14:00',
@@ -178,21 +178,21 @@ describe('when Pro expires', () => {
     ]);
   });
 
-  it('a suspended alarm stays enabled in storage', async () => {
+  test('a suspended alarm stays enabled in storage', async () => {
     const { store } = restartDevice(await createExpiredDevice());
     expect(
       selectAlarms(store.getState()).map(({ enabled }) => enabled),
     ).toEqual([true, true, true, true]);
   });
 
-  it('turning an active alarm off activates the next oldest', async () => {
+  test('turning an active alarm off activates the next oldest', async () => {
     const device = await createExpiredDevice();
     const [oldest] = selectAlarms(device.store.getState());
     await dispatchAndWait(device, saveAlarm({ ...oldest, enabled: false }));
     expect(listDeliveredTimes(device)).toEqual(['14:00', '14:10', '14:20']);
   });
 
-  it('a renewal restores everything', async () => {
+  test('a renewal restores everything', async () => {
     const device = await createExpiredDevice();
     await dispatchAndWait(device, entitlementReceived(PRO));
     expect(listDeliveredTimes(device)).toEqual([
@@ -212,13 +212,13 @@ describe('recreation', () => {
     return scheduleSpy.mock.calls.flat(2).length;
   }
 
-  it('is skipped when nothing has changed', async () => {
+  test('is skipped when nothing has changed', async () => {
     expect(await countScheduledItems(await createDeviceWithAlarms([5]))).toBe(
       0,
     );
   });
 
-  it('happens in a new process', async () => {
+  test('happens in a new process', async () => {
     expect(
       await countScheduledItems(
         restartDevice(await createDeviceWithAlarms([5])),
@@ -226,7 +226,7 @@ describe('recreation', () => {
     ).toBe(60);
   });
 
-  it.each([{ status: 'denied' }, { canScheduleExactly: false }])(
+  test.each([{ status: 'denied' }, { canScheduleExactly: false }])(
     'happens when permissions change to %j',
     async change => {
       const device = await createDeviceWithAlarms([5]);
@@ -245,17 +245,17 @@ describe('failures', () => {
     return device;
   }
 
-  it('one rejected item does not abort the rest', async () => {
+  test('one rejected item does not abort the rest', async () => {
     const { services } = await createDeviceWithRejection();
     expect(services.notifications.pending).toHaveLength(59);
   });
 
-  it('a rejected item is reported', async () => {
+  test('a rejected item is reported', async () => {
     const { store } = await createDeviceWithRejection();
     expect(store.getState().notifications.hasFailed).toBe(true);
   });
 
-  it('the next replan retries a rejected item', async () => {
+  test('the next replan retries a rejected item', async () => {
     const device = await createDeviceWithRejection();
     device.services.notifications.shouldReject = () => false;
     await dispatchAndWait(device, replanNotifications());
@@ -264,7 +264,7 @@ describe('failures', () => {
     ]);
   });
 
-  it('a failing service is reported', async () => {
+  test('a failing service is reported', async () => {
     const device = createTestDevice();
     jest
       .spyOn(device.services.notifications, 'getPending')
@@ -275,7 +275,7 @@ describe('failures', () => {
 });
 
 describe('requestNotificationPermission', () => {
-  it.each(['granted', 'denied'])('records the answer %s', async answer => {
+  test.each(['granted', 'denied'])('records the answer %s', async answer => {
     const device = await createDeviceWithAlarms([5], {
       permission: 'undetermined',
     });

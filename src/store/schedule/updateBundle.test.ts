@@ -28,7 +28,7 @@ function getVersion({ store }) {
 }
 
 describe('updateBundle', () => {
-  it('adopts a newer bundle', async () => {
+  test('adopts a newer bundle', async () => {
     const device = createTestDevice();
     expect(await downloadBundle(device, createJson(NEXT_VERSION))).toBe(
       'updated',
@@ -36,7 +36,7 @@ describe('updateBundle', () => {
     expect(getVersion(device)).toBe(NEXT_VERSION);
   });
 
-  it.each([
+  test.each([
     ['no bundle', undefined, 'current'],
     ['an older bundle', createJson(499), 'current'],
     ['a bundle with the same version', createJson(500), 'current'],
@@ -59,7 +59,7 @@ describe('updateBundle', () => {
     },
   );
 
-  it('keeps the bundle while offline', async () => {
+  test('keeps the bundle while offline', async () => {
     const device = createTestDevice();
     device.services.connectivity.isOnline = false;
     expect(await downloadBundle(device, createJson(NEXT_VERSION))).toBe(
@@ -67,7 +67,7 @@ describe('updateBundle', () => {
     );
   });
 
-  it('keeps the bundle when the new one cannot be stored', async () => {
+  test('keeps the bundle when the new one cannot be stored', async () => {
     const device = createTestDevice();
     jest.spyOn(device.services.storage, 'setString').mockImplementation(() => {
       throw new Error('Storage is full');
@@ -78,7 +78,7 @@ describe('updateBundle', () => {
 });
 
 describe('at launch', () => {
-  it.each([
+  test.each([
     ['is not newer', createJson(builtInBundle.version)],
     ['is damaged', '{"version":'],
   ])('the built-in bundle wins over a stored one that %s', (_name, json) => {
@@ -104,7 +104,7 @@ describe('after an update', () => {
     };
   }
 
-  it('an alarm skips a new holiday', async () => {
+  test('an alarm skips a new holiday', async () => {
     const { fireTimes } = await updateDevice(
       createAlarm(createDraft()),
       bundle =>
@@ -117,7 +117,7 @@ describe('after an update', () => {
     expect(fireTimes[0]).toBe('2027-01-14T14:25:00Z');
   });
 
-  it('an alarm for a removed exchange is kept and does not ring', async () => {
+  test('an alarm for a removed exchange is kept and does not ring', async () => {
     expect(
       await updateDevice(createAlarm(createDraft()), bundle =>
         bundle.exchanges.shift(),
@@ -125,7 +125,7 @@ describe('after an update', () => {
     ).toMatchObject({ alarms: [{ exchangeId: 'XNYS' }], fireTimes: [] });
   });
 
-  it('a reminder follows a decision to its new time', async () => {
+  test('a reminder follows a decision to its new time', async () => {
     const { fireTimes } = await updateDevice(
       setReminder('decision:FED:2027-01-27', true),
       bundle => {

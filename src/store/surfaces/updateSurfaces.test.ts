@@ -34,7 +34,7 @@ async function updateAt({ services, store }, isoTime) {
 }
 
 describe('the snapshot', () => {
-  it('is published once while nothing changes', async () => {
+  test('is published once while nothing changes', async () => {
     const device = await launchDevice();
 
     await updateAt(device, '2027-01-12T23:59:00Z');
@@ -42,7 +42,7 @@ describe('the snapshot', () => {
     expect(device.services.widgets.publishCount).toBe(1);
   });
 
-  it.each(['2027-01-13T00:00:00Z', '2027-01-05T00:00:00Z'])(
+  test.each(['2027-01-13T00:00:00Z', '2027-01-05T00:00:00Z'])(
     'is rebuilt when the clock reads %s',
     async isoTime => {
       const device = await launchDevice();
@@ -55,7 +55,7 @@ describe('the snapshot', () => {
     },
   );
 
-  it('follows a new pin', async () => {
+  test('follows a new pin', async () => {
     const { services, store } = await launchDevice();
 
     store.dispatch(changeSetting('pinnedExchangeId', 'XTKS'));
@@ -64,7 +64,7 @@ describe('the snapshot', () => {
     expect(services.widgets.snapshot.pinnedExchangeId).toBe('XTKS');
   });
 
-  it('ignores a setting that it does not show', async () => {
+  test('ignores a setting that it does not show', async () => {
     const { services, store } = await launchDevice();
 
     store.dispatch(changeSetting('dstAlerts', true));
@@ -73,7 +73,7 @@ describe('the snapshot', () => {
     expect(services.widgets.publishCount).toBe(1);
   });
 
-  it('waits for the JavaScript thread to be idle', async () => {
+  test('waits for the JavaScript thread to be idle', async () => {
     const { services, store } = createTestDevice();
     services.widgets.waitUntilIdle = () => new Promise(() => {});
 
@@ -83,7 +83,7 @@ describe('the snapshot', () => {
     expect(services.widgets.publishCount).toBe(0);
   });
 
-  it('is published on the next refresh after a failure', async () => {
+  test('is published on the next refresh after a failure', async () => {
     const { services, store } = createTestDevice();
     services.widgets.shouldFail = true;
     await store.dispatch(updateSurfaces());
@@ -96,13 +96,13 @@ describe('the snapshot', () => {
 });
 
 describe('the live countdown', () => {
-  it('plans the current countdown and one for each reserved slot', async () => {
+  test('plans the current countdown and one for each reserved slot', async () => {
     const { services } = await launchWithCountdown();
 
     expect(services.liveCountdown.countdowns).toHaveLength(5);
   });
 
-  it('is not shown again by a refresh a second later', async () => {
+  test('is not shown again by a refresh a second later', async () => {
     const device = await launchWithCountdown();
 
     await updateAt(device, '2027-01-12T15:00:01Z');
@@ -110,7 +110,7 @@ describe('the live countdown', () => {
     expect(device.services.liveCountdown.showCount).toBe(1);
   });
 
-  it('is shown again later, since the OS may have ended it', async () => {
+  test('is shown again later, since the OS may have ended it', async () => {
     const device = await launchWithCountdown();
 
     await updateAt(device, '2027-01-12T15:01:00Z');
@@ -118,7 +118,7 @@ describe('the live countdown', () => {
     expect(device.services.liveCountdown.showCount).toBe(2);
   });
 
-  it('moves on after its target, in a new process too', async () => {
+  test('moves on after its target, in a new process too', async () => {
     const device = restartDevice(await launchWithCountdown());
 
     await updateAt(device, '2027-01-12T21:00:00Z');
@@ -128,7 +128,7 @@ describe('the live countdown', () => {
     );
   });
 
-  it('ends when it is turned off', async () => {
+  test('ends when it is turned off', async () => {
     const { services, store } = await launchWithCountdown();
 
     store.dispatch(liveCountdownChanged(null));
@@ -137,7 +137,7 @@ describe('the live countdown', () => {
     expect(services.liveCountdown.countdowns).toEqual([]);
   });
 
-  it('ends, and turns off, when Pro expires', async () => {
+  test('ends, and turns off, when Pro expires', async () => {
     const { services, store } = await launchWithCountdown();
 
     store.dispatch(entitlementReceived(FREE_ENTITLEMENT));
@@ -147,7 +147,7 @@ describe('the live countdown', () => {
     expect(store.getState().preferences.liveCountdownExchangeId).toBeNull();
   });
 
-  it('stays on when a background update is refused', async () => {
+  test('stays on when a background update is refused', async () => {
     const device = await launchWithCountdown();
 
     device.services.liveCountdown.shouldRefuse = true;
@@ -158,14 +158,14 @@ describe('the live countdown', () => {
     );
   });
 
-  it('does not start when the native call fails', async () => {
+  test('does not start when the native call fails', async () => {
     const { services, store } = await launchDevice({ tier: 'pro' });
     services.liveCountdown.show = () => Promise.reject(new Error('failed'));
 
     expect(await store.dispatch(startLiveCountdown('XNYS'))).toBe(false);
   });
 
-  it('needs no notification permission as a Live Activity', async () => {
+  test('needs no notification permission as a Live Activity', async () => {
     const { services, store } = await launchDevice({
       tier: 'pro',
       permission: 'denied',

@@ -13,13 +13,13 @@ function runCheck(configuration: string, serverUrl: string) {
 }
 
 describe('the server URL check', () => {
-  it('is a build phase of the iOS project', () => {
+  test('is a build phase of the iOS project', () => {
     expect(readText('ios/Bellhour.xcodeproj/project.pbxproj')).toMatch(
       /shellScript = .*scripts\/check-server-url\.sh/,
     );
   });
 
-  it.each([
+  test.each([
     ['Debug', 'http://localhost:3000'],
     ['Release', 'https://api.example.com'],
   ])('lets a %s build use %s', (configuration, serverUrl) => {
@@ -27,7 +27,7 @@ describe('the server URL check', () => {
   });
 
   // An xcconfig file reads an unescaped `https://…` as `https:` and a comment.
-  it.each(['', 'http://api.example.com', 'https:', 'https://'])(
+  test.each(['', 'http://api.example.com', 'https:', 'https://'])(
     'fails a Release build with "%s"',
     serverUrl => {
       expect(runCheck('Release', serverUrl)).toMatchObject({

@@ -16,7 +16,7 @@ const swiftIdentifiers = readText(
 const baseConfig = readText('ios/Config/Base.xcconfig');
 
 describe('identifiers', () => {
-  it("extend the host's bundle id in each embedded target", () => {
+  test("extend the host's bundle id in each embedded target", () => {
     expect(
       iosTargets.map(target => target.settings.PRODUCT_BUNDLE_IDENTIFIER),
     ).toEqual([
@@ -27,19 +27,19 @@ describe('identifiers', () => {
     ]);
   });
 
-  it('give the Android app the bundle id of the iOS app', () => {
+  test('give the Android app the bundle id of the iOS app', () => {
     expect(readText('android/app/build.gradle')).toContain(
       `applicationId = "${app.settings.PRODUCT_BUNDLE_IDENTIFIER}"`,
     );
   });
 
-  it("name the iOS app as the watch app's companion", () => {
+  test("name the iOS app as the watch app's companion", () => {
     expect(readInfoPlist(getIosTarget('BellhourWatch'))).toMatchObject({
       WKCompanionAppBundleIdentifier: app.settings.PRODUCT_BUNDLE_IDENTIFIER,
     });
   });
 
-  it.each(iosTargets)('entitle $name to the App Group in Swift', target => {
+  test.each(iosTargets)('entitle $name to the App Group in Swift', target => {
     const appGroup = /appGroup = "(.+)"/.exec(swiftIdentifiers)?.[1];
 
     expect(readEntitlements(target)).toMatchObject({
@@ -47,7 +47,7 @@ describe('identifiers', () => {
     });
   });
 
-  it('use one URL scheme in Info.plist, Swift and the Android manifest', () => {
+  test('use one URL scheme in Info.plist, Swift and the Android manifest', () => {
     expect(appInfo.CFBundleURLTypes).toMatchObject([
       { CFBundleURLSchemes: ['bellhour'] },
     ]);
@@ -57,11 +57,11 @@ describe('identifiers', () => {
     );
   });
 
-  it('use the version in package.json', () => {
+  test('use the version in package.json', () => {
     expect(baseConfig).toContain(`MARKETING_VERSION = ${version}\n`);
   });
 
-  it('use one deployment target for the app and its pods', () => {
+  test('use one deployment target for the app and its pods', () => {
     const podsVersion = /platform :ios, '(.+)'/.exec(readText('ios/Podfile'));
 
     expect(baseConfig).toContain(
@@ -69,7 +69,7 @@ describe('identifiers', () => {
     );
   });
 
-  it('start the root component that app.json names', () => {
+  test('start the root component that app.json names', () => {
     expect(readText('ios/Bellhour/SceneDelegate.swift')).toContain(
       `withModuleName: "${rootComponentName}"`,
     );
@@ -77,24 +77,24 @@ describe('identifiers', () => {
 });
 
 describe("the app's capabilities", () => {
-  it('include time-sensitive notifications', () => {
+  test('include time-sensitive notifications', () => {
     expect(readEntitlements(app)).toMatchObject({
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
   });
 
-  it('include the refresh task of react-native-background-fetch', () => {
+  test('include the refresh task of react-native-background-fetch', () => {
     expect(appInfo).toMatchObject({
       UIBackgroundModes: ['fetch'],
       BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
     });
   });
 
-  it('include Live Activities', () => {
+  test('include Live Activities', () => {
     expect(appInfo.NSSupportsLiveActivities).toBe(true);
   });
 
-  it("omit AppGroupIdentifier, which would relocate MMKV's files", () => {
+  test("omit AppGroupIdentifier, which would relocate MMKV's files", () => {
     expect(appInfo).not.toHaveProperty('AppGroupIdentifier');
   });
 });

@@ -1,6 +1,6 @@
 import { readText } from '../repositoryFiles';
 
-it("builds Notifee's one-shot iOS triggers in GMT, with their zone", () => {
+test("builds Notifee's one-shot iOS triggers in GMT, with their zone", () => {
   const source = readText(
     'node_modules/@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m',
   );

@@ -37,7 +37,7 @@ function getPlaceholders(text: string): string[] {
 describe.each(listAppleFiles('.xcstrings'))('%s', catalogPath => {
   const entries = Object.entries(readCatalog(catalogPath));
 
-  it('has every string in all 12 languages', () => {
+  test('has every string in all 12 languages', () => {
     const missing = entries.flatMap(([key, { localizations }]) =>
       languages
         .filter(language => getTexts(localizations?.[language]).length === 0)
@@ -47,7 +47,7 @@ describe.each(listAppleFiles('.xcstrings'))('%s', catalogPath => {
     expect(missing).toEqual([]);
   });
 
-  it('keeps the English placeholders in each translation', () => {
+  test('keeps the English placeholders in each translation', () => {
     for (const [key, { localizations = {} }] of entries) {
       const expected = getTexts(localizations.en).map(getPlaceholders);
       for (const [language, localization] of Object.entries(localizations)) {
@@ -60,7 +60,7 @@ describe.each(listAppleFiles('.xcstrings'))('%s', catalogPath => {
 });
 
 describe('the iOS string catalogs', () => {
-  it('hold exactly the localized literals of the Swift sources', () => {
+  test('hold exactly the localized literals of the Swift sources', () => {
     const sources = iosTargets
       .flatMap(target => target.filePaths)
       .filter(filePath => filePath.endsWith('.swift'))
@@ -76,7 +76,7 @@ describe('the iOS string catalogs', () => {
     );
   });
 
-  it('hold exactly the Siri phrases of the Swift source', () => {
+  test('hold exactly the Siri phrases of the Swift source', () => {
     const phrases = findMatches(
       readText('ios/Bellhour/Intents/BellhourShortcuts.swift'),
       /"(.*applicationName.*)"/g,
@@ -92,7 +92,7 @@ describe('the iOS string catalogs', () => {
     );
   });
 
-  it('translate each usage description in Info.plist', () => {
+  test('translate each usage description in Info.plist', () => {
     const usageKeys = Object.keys(
       readInfoPlist(getIosTarget('Bellhour')),
     ).filter(key => key.endsWith('UsageDescription'));
@@ -102,7 +102,7 @@ describe('the iOS string catalogs', () => {
     ).toEqual(usageKeys);
   });
 
-  it('match the languages that Info.plist declares', () => {
+  test('match the languages that Info.plist declares', () => {
     expect(
       readInfoPlist(getIosTarget('Bellhour')).CFBundleLocalizations,
     ).toEqual(languages);

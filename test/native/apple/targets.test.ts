@@ -11,7 +11,7 @@ const targetFilePaths = listAppleFiles('.pbxproj')
   .flatMap(target => target.filePaths);
 
 describe('the iOS and macOS projects', () => {
-  it.each(['.swift', '.mm', '.xcstrings', '.xcprivacy'])(
+  test.each(['.swift', '.mm', '.xcstrings', '.xcprivacy'])(
     'put each %s file outside the package in a target',
     extension => {
       const filePaths = listAppleFiles(extension).filter(
@@ -25,7 +25,7 @@ describe('the iOS and macOS projects', () => {
 });
 
 describe('the iOS project', () => {
-  it('embeds each extension and the watch app in its host', () => {
+  test('embeds each extension and the watch app in its host', () => {
     expect(
       Object.fromEntries(
         iosTargets.map(target => [target.name, target.embeddedProducts]),
@@ -38,7 +38,7 @@ describe('the iOS project', () => {
     });
   });
 
-  it('bundles the four alarm sounds with the app', () => {
+  test('bundles the four alarm sounds with the app', () => {
     const { filePaths } = getIosTarget('Bellhour');
 
     expect(filePaths.filter(filePath => filePath.endsWith('.wav'))).toEqual([
@@ -49,7 +49,7 @@ describe('the iOS project', () => {
     ]);
   });
 
-  it('has each image that its asset catalog names', () => {
+  test('has each image that its asset catalog names', () => {
     const imagePaths = listFiles('ios', 'Contents.json').flatMap(contentsPath =>
       findMatches(readText(contentsPath), /"filename" : "(.+)"/g).map(
         fileName => contentsPath.replace('Contents.json', fileName),
@@ -63,11 +63,11 @@ describe('the iOS project', () => {
 });
 
 describe.each(iosTargets)('the $name target', ({ name, filePaths }) => {
-  it('refers only to files that exist', () => {
+  test('refers only to files that exist', () => {
     expect(filePaths.filter(filePath => !hasFile(filePath))).toEqual([]);
   });
 
-  it('has exactly one entry point', () => {
+  test('has exactly one entry point', () => {
     const entryPoints = filePaths.filter(
       filePath =>
         filePath.endsWith('.swift') && /^@main$/m.test(readText(filePath)),
@@ -76,13 +76,13 @@ describe.each(iosTargets)('the $name target', ({ name, filePaths }) => {
     expect(entryPoints).toHaveLength(1);
   });
 
-  it('has exactly one privacy manifest', () => {
+  test('has exactly one privacy manifest', () => {
     expect(
       filePaths.filter(filePath => filePath.endsWith('.xcprivacy')),
     ).toHaveLength(1);
   });
 
-  it('has a shared scheme', () => {
+  test('has a shared scheme', () => {
     expect(
       readText(
         `ios/Bellhour.xcodeproj/xcshareddata/xcschemes/${name}.xcscheme`,

@@ -39,7 +39,7 @@ beforeAll(() => {
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-it('has a module provider for each protocol that codegen generates', () => {
+test('has a module provider for each protocol that codegen generates', () => {
   const moduleNames = findMatches(generatedHeader, /@protocol (\w+)Spec /g);
 
   expect(new Set(moduleNames)).toEqual(new Set(Object.keys(modulesProvider)));
@@ -50,7 +50,7 @@ describe.each(Object.entries(modulesProvider))(
   (moduleName, className) => {
     const adapter = readText(`ios/Bellhour/Modules/${className}.mm`);
 
-    it('implements each generated method with the generated signature', () => {
+    test('implements each generated method with the generated signature', () => {
       const protocol = new RegExp(`@protocol ${moduleName}Spec [^@]+`).exec(
         generatedHeader,
       );
@@ -62,7 +62,7 @@ describe.each(Object.entries(modulesProvider))(
       );
     });
 
-    it('calls exactly the selectors that its Swift class exports', () => {
+    test('calls exactly the selectors that its Swift class exports', () => {
       const calls = [...adapter.matchAll(/\[(\w+Module) (.+)\];/g)];
       const selectors = calls.map(([, , message = '']) =>
         message.replace(/:\w+ ?/g, ':'),

@@ -10,11 +10,11 @@ const [{ settings, filePaths }] = readTargets(
 const info = plist.parse(readText(`macos/${settings.INFOPLIST_FILE}`));
 
 describe('the menu-bar target', () => {
-  it('refers only to files that exist', () => {
+  test('refers only to files that exist', () => {
     expect(filePaths.filter(filePath => !hasFile(filePath))).toEqual([]);
   });
 
-  it('has exactly one entry point', () => {
+  test('has exactly one entry point', () => {
     expect(
       filePaths.filter(
         filePath =>
@@ -23,7 +23,7 @@ describe('the menu-bar target', () => {
     ).toEqual(['macos/BellhourMenuBar/BellhourMenuBarApp.swift']);
   });
 
-  it('compiles each shared view that its sources use', () => {
+  test('compiles each shared view that its sources use', () => {
     const sources = filePaths
       .filter(filePath => filePath.endsWith('.swift'))
       .map(readText)
@@ -38,11 +38,11 @@ describe('the menu-bar target', () => {
     expect(filePaths).toEqual(expect.arrayContaining(usedPaths));
   });
 
-  it('has no Dock icon', () => {
+  test('has no Dock icon', () => {
     expect(info.LSUIElement).toBe(true);
   });
 
-  it('is sandboxed, with outgoing connections and its own keychain group', () => {
+  test('is sandboxed, with outgoing connections and its own keychain group', () => {
     expect(
       plist.parse(readText(`macos/${settings.CODE_SIGN_ENTITLEMENTS}`)),
     ).toEqual({
@@ -54,7 +54,7 @@ describe('the menu-bar target', () => {
     });
   });
 
-  it('reads the server address from the Info.plist key that the build sets', () => {
+  test('reads the server address from the Info.plist key that the build sets', () => {
     const [key] = findMatches(
       readText('macos/BellhourMenuBar/Script/ServerClient.swift'),
       /forInfoDictionaryKey: "(\w+)"/g,
@@ -63,14 +63,14 @@ describe('the menu-bar target', () => {
     expect(info[key]).toBe('$(BELLHOUR_SERVER_URL)');
   });
 
-  it('checks the server address and bundles the script in its build phases', () => {
+  test('checks the server address and bundles the script in its build phases', () => {
     expect(findMatches(projectText, /\$SRCROOT\/(\S+\.sh)/g).sort()).toEqual([
       '../ios/scripts/check-server-url.sh',
       'scripts/bundle-script.sh',
     ]);
   });
 
-  it('is what the shared scheme builds', () => {
+  test('is what the shared scheme builds', () => {
     const scheme = readText(
       `${PROJECT_DIRECTORY}/xcshareddata/xcschemes/BellhourMenuBar.xcscheme`,
     );
@@ -80,7 +80,7 @@ describe('the menu-bar target', () => {
     ]).toEqual(findMatches(projectText, /targets = \(\s+(\w+)/g));
   });
 
-  it('has each icon that its asset catalog names', () => {
+  test('has each icon that its asset catalog names', () => {
     const directory =
       'macos/BellhourMenuBar/Assets.xcassets/AppIcon.appiconset';
     const { images } = JSON.parse(readText(`${directory}/Contents.json`));

@@ -40,7 +40,7 @@ function listSwiftProperties(fileName) {
 }
 
 describe('the script in a bare JavaScript context', () => {
-  it("builds the phone's snapshot offline", async () => {
+  test("builds the phone's snapshot offline", async () => {
     const host = new FakeMenuBarHost();
 
     await createBareMenuBar(host).refresh();
@@ -48,7 +48,7 @@ describe('the script in a bare JavaScript context', () => {
     expect(host.snapshot).toEqual(createTestSnapshot(host.device.nowMs));
   });
 
-  it('validates and stores a newer bundle', async () => {
+  test('validates and stores a newer bundle', async () => {
     const host = new FakeMenuBarHost();
     const body = { ...builtInBundle, version: 999 };
     host.responses['/bundle'] = { status: 200, body };
@@ -58,7 +58,7 @@ describe('the script in a bare JavaScript context', () => {
     expect(JSON.parse(host.values.get('bundle')).version).toBe(999);
   });
 
-  it('signs in and reads the synced pin', async () => {
+  test('signs in and reads the synced pin', async () => {
     const host = new FakeMenuBarHost();
     host.acceptSignIn({ pinnedExchangeId: 'XTKS' });
 
@@ -69,7 +69,7 @@ describe('the script in a bare JavaScript context', () => {
 });
 
 describe('the Swift bridge', () => {
-  it("names exactly the script's commands", () => {
+  test("names exactly the script's commands", () => {
     const [commands] = findMatches(
       readText('macos/BellhourMenuBar/Script/MenuBarScript.swift'),
       /enum Command: String {\s+case (.+)/g,
@@ -80,7 +80,7 @@ describe('the Swift bridge', () => {
     );
   });
 
-  it('exports exactly the methods of MenuBarHost', () => {
+  test('exports exactly the methods of MenuBarHost', () => {
     const [swiftProtocol] = findMatches(
       readText('macos/BellhourMenuBar/Script/ScriptHost.swift'),
       /JSExport {([^}]+)}/g,
@@ -95,13 +95,13 @@ describe('the Swift bridge', () => {
     );
   });
 
-  it('encodes the device fields that the script reads', () => {
+  test('encodes the device fields that the script reads', () => {
     expect(listSwiftProperties('Device.swift')).toEqual(
       Object.keys(new FakeMenuBarHost().device).sort(),
     );
   });
 
-  it('decodes the panel fields that the script writes', async () => {
+  test('decodes the panel fields that the script writes', async () => {
     const host = new FakeMenuBarHost();
     const menuBar = createBareMenuBar(host);
     menuBar.beginSignIn();

@@ -50,7 +50,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('show', () => {
-  it('displays an ongoing chronometer that ends at zero', async () => {
+  test('displays an ongoing chronometer that ends at zero', async () => {
     await service.show(plan);
 
     expect(notifee.displayNotification.mock.calls[0][0].android).toMatchObject({
@@ -62,7 +62,7 @@ describe('show', () => {
     });
   });
 
-  it("links to the market's detail", async () => {
+  test("links to the market's detail", async () => {
     await service.show(plan);
 
     expect(notifee.displayNotification.mock.calls[0][0]).toMatchObject({
@@ -71,7 +71,7 @@ describe('show', () => {
     });
   });
 
-  it("schedules each later countdown from the previous one's target to its own", async () => {
+  test("schedules each later countdown from the previous one's target to its own", async () => {
     await service.show(plan);
 
     expect(
@@ -87,7 +87,7 @@ describe('show', () => {
     ]);
   });
 
-  it('keeps a trigger in the future when the target has just passed', async () => {
+  test('keeps a trigger in the future when the target has just passed', async () => {
     jest.setSystemTime(CLOSE_MS);
 
     await service.show(plan);
@@ -97,7 +97,7 @@ describe('show', () => {
     );
   });
 
-  it('omits the chronometer from an inexact trigger, which could pass zero', async () => {
+  test('omits the chronometer from an inexact trigger, which could pass zero', async () => {
     setPermissions({ alarm: AndroidNotificationSetting.DISABLED });
 
     await service.show(plan);
@@ -110,7 +110,7 @@ describe('show', () => {
     ]);
   });
 
-  it('removes a later countdown that has been displayed', async () => {
+  test('removes a later countdown that has been displayed', async () => {
     notifee.getDisplayedNotifications.mockResolvedValueOnce([
       { id: 'live-countdown:0' },
       { id: 'live-countdown:1' },
@@ -123,13 +123,13 @@ describe('show', () => {
     ]);
   });
 
-  it('is refused without notification permission', async () => {
+  test('is refused without notification permission', async () => {
     setPermissions({ authorizationStatus: AuthorizationStatus.DENIED });
 
     expect(await service.show(plan)).toBe(false);
   });
 
-  it('is refused when its channel is blocked', async () => {
+  test('is refused when its channel is blocked', async () => {
     notifee.isChannelBlocked.mockResolvedValueOnce(true);
 
     expect(await service.show(plan)).toBe(false);
@@ -137,7 +137,7 @@ describe('show', () => {
 });
 
 describe('end', () => {
-  it('cancels its own notifications and no alarm', async () => {
+  test('cancels its own notifications and no alarm', async () => {
     notifee.getTriggerNotificationIds.mockResolvedValueOnce([
       'alarm:1',
       'live-countdown:1',

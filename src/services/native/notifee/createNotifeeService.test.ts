@@ -26,7 +26,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('schedule', () => {
-  it('creates each channel once', async () => {
+  test('creates each channel once', async () => {
     await service.schedule([alarmItem, { ...alarmItem, id: 'b' }, alertItem]);
 
     const [channels] = notifee.createChannels.mock.calls[0];
@@ -36,7 +36,7 @@ describe('schedule', () => {
     ]);
   });
 
-  it('reports only the rejected item, and goes on', async () => {
+  test('reports only the rejected item, and goes on', async () => {
     notifee.createTriggerNotification.mockRejectedValueOnce(new Error('past'));
 
     const rejectedIds = await service.schedule([alertItem, alarmItem]);
@@ -47,7 +47,7 @@ describe('schedule', () => {
 });
 
 describe('cancel', () => {
-  it('passes an empty list on, since no list would cancel everything', async () => {
+  test('passes an empty list on, since no list would cancel everything', async () => {
     await service.cancel([]);
 
     expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[[]]]);
@@ -55,7 +55,7 @@ describe('cancel', () => {
 });
 
 describe('getPending', () => {
-  it("leaves out the live countdown's triggers", async () => {
+  test("leaves out the live countdown's triggers", async () => {
     notifee.getTriggerNotifications.mockResolvedValue([
       { notification },
       { notification: { id: 'live-countdown:1', data: { url: 'x' } } },
@@ -64,13 +64,13 @@ describe('getPending', () => {
     expect(await service.getPending()).toEqual([alarmItem]);
   });
 
-  it("leaves out a cancelled item that is still in Android's database", async () => {
+  test("leaves out a cancelled item that is still in Android's database", async () => {
     await service.cancel([alarmItem.id]);
 
     expect(await service.getPending()).toEqual([]);
   });
 
-  it('lists a cancelled item that was scheduled again', async () => {
+  test('lists a cancelled item that was scheduled again', async () => {
     await service.cancel([alarmItem.id]);
     await service.schedule([alarmItem]);
 
@@ -86,19 +86,19 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', source => {
     return notifee[source].mock.calls[0][0]({ type, detail });
   }
 
-  it('refills after a delivery', async () => {
+  test('refills after a delivery', async () => {
     await emitEvent(EventType.DELIVERED);
 
     expect(onDelivered).toHaveBeenCalledTimes(1);
   });
 
-  it('does not refill when a trigger is created, which would loop', async () => {
+  test('does not refill when a trigger is created, which would loop', async () => {
     await emitEvent(EventType.TRIGGER_NOTIFICATION_CREATED);
 
     expect(onDelivered).not.toHaveBeenCalled();
   });
 
-  it('refreshes when a phase of the live countdown is displayed', async () => {
+  test('refreshes when a phase of the live countdown is displayed', async () => {
     await emitEvent(EventType.DELIVERED, {
       notification: { id: 'live-countdown:0', data: {} },
     });
@@ -106,7 +106,7 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', source => {
     expect(onDelivered).toHaveBeenCalledTimes(1);
   });
 
-  it('removes a notification that is over an hour late', async () => {
+  test('removes a notification that is over an hour late', async () => {
     jest.setSystemTime(FIRE_AT_MS + HOUR_MS + MINUTE_MS);
 
     await emitEvent(EventType.DELIVERED);
@@ -116,7 +116,7 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', source => {
     );
   });
 
-  it('keeps a notification that is an hour late', async () => {
+  test('keeps a notification that is an hour late', async () => {
     jest.setSystemTime(FIRE_AT_MS + HOUR_MS);
 
     await emitEvent(EventType.DELIVERED);
@@ -124,7 +124,7 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', source => {
     expect(notifee.cancelDisplayedNotification).not.toHaveBeenCalled();
   });
 
-  it('holds the link of a tap until navigation subscribes', async () => {
+  test('holds the link of a tap until navigation subscribes', async () => {
     const listener = jest.fn();
 
     await emitEvent(EventType.PRESS);

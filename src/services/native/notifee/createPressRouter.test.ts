@@ -19,20 +19,20 @@ async function subscribeUrls(router, initial = null) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('opens the link of the notification that launched the app', async () => {
+test('opens the link of the notification that launched the app', async () => {
   const urls = await subscribeUrls(createPressRouter(), { notification });
 
   expect(urls).toEqual([MARKET_URL]);
 });
 
-it('opens a launch tap once when its event comes first', async () => {
+test('opens a launch tap once when its event comes first', async () => {
   const router = createPressRouter();
   router.routePress(notification);
 
   expect(await subscribeUrls(router, { notification })).toEqual([MARKET_URL]);
 });
 
-it('opens a launch tap once when its event comes a second later', async () => {
+test('opens a launch tap once when its event comes a second later', async () => {
   const router = createPressRouter();
   const urls = await subscribeUrls(router, { notification });
 
@@ -42,7 +42,7 @@ it('opens a launch tap once when its event comes a second later', async () => {
   expect(urls).toEqual([MARKET_URL]);
 });
 
-it('opens a later tap on a notification with the same id', async () => {
+test('opens a later tap on a notification with the same id', async () => {
   const router = createPressRouter();
   const urls = await subscribeUrls(router, { notification });
 
@@ -52,7 +52,7 @@ it('opens a later tap on a notification with the same id', async () => {
   expect(urls).toEqual([MARKET_URL, MARKET_URL]);
 });
 
-it('ignores an old tap that Android reports to a new activity', async () => {
+test('ignores an old tap that Android reports to a new activity', async () => {
   const router = createPressRouter();
   await subscribeUrls(router, { notification });
 
@@ -61,7 +61,7 @@ it('ignores an old tap that Android reports to a new activity', async () => {
   expect(await subscribeUrls(router, { notification })).toEqual([]);
 });
 
-it('ignores a notification without a link', async () => {
+test('ignores a notification without a link', async () => {
   const urls = await subscribeUrls(createPressRouter(), {
     notification: { id: 'other' },
   });

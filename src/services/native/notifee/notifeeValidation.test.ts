@@ -67,14 +67,14 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12') }));
 afterEach(() => jest.useRealTimers());
 
 describe.each(['android', 'ios'])('on %s', platform => {
-  it('accepts forty days of planned alarms and alerts', async () => {
+  test('accepts forty days of planned alarms and alerts', async () => {
     const { service } = loadService(platform);
 
     expect(plannedItems.length).toBeGreaterThan(500);
     expect(await service.schedule(plannedItems)).toEqual([]);
   });
 
-  it('rejects an item whose time has passed', async () => {
+  test('rejects an item whose time has passed', async () => {
     const { service } = loadService(platform);
 
     const rejectedIds = await service.schedule([{ ...alertItem, fireAtMs: 1 }]);
@@ -83,7 +83,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 });
 
-it('sets a one-time alarm clock on Android', async () => {
+test('sets a one-time alarm clock on Android', async () => {
   const { trigger } = await getNativeArguments('android', alarmItem);
 
   expect(trigger).toMatchObject({
@@ -92,13 +92,13 @@ it('sets a one-time alarm clock on Android', async () => {
   });
 });
 
-it('launches the app from a tap on Android', async () => {
+test('launches the app from a tap on Android', async () => {
   const { notification } = await getNativeArguments('android', alarmItem);
 
   expect(notification.android.pressAction.launchActivity).toBe('default');
 });
 
-it('rings while the app is open on iOS', async () => {
+test('rings while the app is open on iOS', async () => {
   const { notification } = await getNativeArguments('ios', alarmItem);
 
   expect(notification.ios.foregroundPresentationOptions).toMatchObject({
@@ -107,7 +107,7 @@ it('rings while the app is open on iOS', async () => {
   });
 });
 
-it('asks iOS for alerts and sounds, but no badge', async () => {
+test('asks iOS for alerts and sounds, but no badge', async () => {
   const { service, nativeModule } = loadService('ios');
 
   await service.requestPermission();
@@ -119,7 +119,7 @@ it('asks iOS for alerts and sounds, but no badge', async () => {
   });
 });
 
-it("gives each planned id its own hash, which is Android's request code", () => {
+test("gives each planned id its own hash, which is Android's request code", () => {
   const hashCodes = new Set(plannedItems.map(({ id }) => getHashCode(id)));
 
   expect(hashCodes.size).toBe(plannedItems.length);

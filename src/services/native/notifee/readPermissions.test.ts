@@ -26,7 +26,7 @@ function readWith({
   return readPermissions();
 }
 
-it.each([
+test.each([
   ['AUTHORIZED', 'granted'],
   ['DENIED', 'denied'],
   ['NOT_DETERMINED', 'undetermined'],
@@ -39,7 +39,7 @@ it.each([
   expect(status).toBe(expectedStatus);
 });
 
-it.each([
+test.each([
   ['alarm-bell-v1', 'denied'],
   ['alerts-v1', 'granted'],
 ])('reports the blocked channel %s as %s', async (id, expectedStatus) => {
@@ -48,7 +48,7 @@ it.each([
   expect(status).toBe(expectedStatus);
 });
 
-it.each([
+test.each([
   ['ENABLED', true],
   ['NOT_SUPPORTED', true],
   ['DISABLED', false],
@@ -60,7 +60,7 @@ it.each([
   expect(canScheduleExactly).toBe(expected);
 });
 
-it.each([
+test.each([
   ['BatteryActivity', true],
   [null, false],
 ])(
@@ -70,7 +70,7 @@ it.each([
   },
 );
 
-it('reports that sounds are switched off on iOS', async () => {
+test('reports that sounds are switched off on iOS', async () => {
   const { canPlaySound } = await readWith({
     sound: IOSNotificationSetting.DISABLED,
   });

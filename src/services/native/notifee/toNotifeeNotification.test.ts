@@ -11,41 +11,41 @@ jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
 
-it('gives each alarm sound its own channel', () => {
+test('gives each alarm sound its own channel', () => {
   expect(toChannel(alarmItem)).toMatchObject({
     id: 'alarm-gong-v1',
     sound: 'gong',
   });
 });
 
-it('names the default sound for alerts, since a channel without one is silent', () => {
+test('names the default sound for alerts, since a channel without one is silent', () => {
   expect(toChannel(alertItem).sound).toBe('default');
 });
 
-it('makes an alarm time-sensitive on iOS, with its sound file', () => {
+test('makes an alarm time-sensitive on iOS, with its sound file', () => {
   expect(toNotifeeNotification(alarmItem).ios).toEqual({
     sound: 'gong.wav',
     interruptionLevel: 'timeSensitive',
   });
 });
 
-it('leaves an alert at the default interruption level on iOS', () => {
+test('leaves an alert at the default interruption level on iOS', () => {
   expect(toNotifeeNotification(alertItem).ios).toEqual({ sound: 'default' });
 });
 
-it('keeps line breaks in the expanded text on Android', () => {
+test('keeps line breaks in the expanded text on Android', () => {
   expect(toNotifeeNotification(alertItem).android.style.text).toBe(
     'LSE: Opens 08:00<br>NYSE: Opens 14:30',
   );
 });
 
-it('reads an item back with the same JSON, which replanning compares', () => {
+test('reads an item back with the same JSON, which replanning compares', () => {
   const item = readNotificationItem(toNotifeeNotification(alarmItem));
 
   expect(JSON.stringify(item)).toBe(JSON.stringify(alarmItem));
 });
 
-it.each([
+test.each([
   ['an alarm', true, 'SET_ALARM_CLOCK', alarmItem],
   ['an alert', true, 'SET_EXACT_AND_ALLOW_WHILE_IDLE', alertItem],
   ['an alarm', false, 'SET_AND_ALLOW_WHILE_IDLE', alarmItem],

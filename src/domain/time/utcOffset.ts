@@ -1,39 +1,27 @@
 // The only module that consults the zone database. A conversion costs tens of
-// microseconds, so each zone is sampled once per date and the result is cached.
+// microseconds, so each zone is sampled once per step and the result is cached.
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { getOrCreate } from '../getOrCreate';
 import { fromEpochDay } from './calendarDate';
+import type { InstantRange } from './instantRange';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './units';
 
-const noonOffsetsByZone = new Map<string, Map<number, number>>();
+/** No zone changes its clocks twice within this time. */
+const STEP_DAYS = 14;
+
+type OffsetSample = { atMs: number; offsetMs: number };
+
+/** The range from one sample of a zone's UTC offset to the next. */
+type OffsetStep = InstantRange & {
+  beforeMs: number;
+  afterMs: number;
+  /** When `afterMs` replaces `beforeMs`; infinite if they are equal. */
+  changeMs: number;
+};
+
+const samplesByZoneAndStep = new Map<string, OffsetSample>();
+const stepsByZone = new Map<string, Map<number, OffsetStep>>();
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-/** Noon is never skipped or repeated, the cases `fromZonedTime` gets wrong. */
-function getNoonOffsetMs(epochDay: number, timeZone: string): number {
-  const offsets = getOrCreate(
-    noonOffsetsByZone,
-    timeZone,
-    () => new Map<number, number>(),
-  );
-  return getOrCreate(offsets, epochDay, () => {
-    const noon = fromZonedTime(`${fromEpochDay(epochDay)}T12:00:00`, timeZone);
-    return epochDay * DAY_MS + 12 * HOUR_MS - noon.getTime();
-  });
-}
-
-/**
- * The zone's offsets before and after `epochDay`, whether that day is read in
- * UTC or in the zone. They are equal unless the clocks change around that day.
- */
-export function getSurroundingOffsets(
-  epochDay: number,
-  timeZone: string,
-): { beforeMs: number; afterMs: number } {
-  return {
-    beforeMs: getNoonOffsetMs(epochDay - 1, timeZone),
-    afterMs: getNoonOffsetMs(epochDay + 2, timeZone),
-  };
-}
 
 /** Throws a `RangeError` for a zone that the device does not know. */
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -62,19 +50,76 @@ export function getMinuteOfDay(wallClockMs: number): number {
   return Math.floor((wallClockMs % DAY_MS) / MINUTE_MS);
 }
 
+/** Noon is never skipped or repeated, the cases `fromZonedTime` gets wrong. */
+function getNoonSample(stepIndex: number, timeZone: string): OffsetSample {
+  return getOrCreate(samplesByZoneAndStep, `${timeZone} ${stepIndex}`, () => {
+    // In every zone, noon on this date comes after `stepIndex * STEP_DAYS` in UTC.
+    const epochDay = stepIndex * STEP_DAYS + 1;
+    const noon = fromZonedTime(`${fromEpochDay(epochDay)}T12:00:00`, timeZone);
+    const atMs = noon.getTime();
+    return { atMs, offsetMs: epochDay * DAY_MS + 12 * HOUR_MS - atMs };
+  });
+}
+
+/** The first minute in `range` at which the offset is no longer `offsetMs`. */
+function bisectClockChange(
+  range: InstantRange,
+  offsetMs: number,
+  timeZone: string,
+): number {
+  let { startMs, endMs } = range;
+  while (endMs - startMs > MINUTE_MS) {
+    const middleMs = Math.floor((startMs + endMs) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (
+      readMinuteOfDay(middleMs, timeZone) ===
+      getMinuteOfDay(middleMs + offsetMs)
+    ) {
+      startMs = middleMs;
+    } else {
+      endMs = middleMs;
+    }
+  }
+  return endMs;
+}
+
+function getOffsetStep(stepIndex: number, timeZone: string): OffsetStep {
+  const steps = getOrCreate(
+    stepsByZone,
+    timeZone,
+    () => new Map<number, OffsetStep>(),
+  );
+  return getOrCreate(steps, stepIndex, () => {
+    const start = getNoonSample(stepIndex, timeZone);
+    const end = getNoonSample(stepIndex + 1, timeZone);
+    const range = { startMs: start.atMs, endMs: end.atMs };
+    return {
+      ...range,
+      beforeMs: start.offsetMs,
+      afterMs: end.offsetMs,
+      changeMs:
+        start.offsetMs === end.offsetMs
+          ? Infinity
+          : bisectClockChange(range, start.offsetMs, timeZone),
+    };
+  });
+}
+
+/** The step that contains `instantMs`. */
+export function findOffsetStep(
+  instantMs: number,
+  timeZone: string,
+): OffsetStep {
+  const stepIndex = Math.floor(instantMs / DAY_MS / STEP_DAYS);
+  const step = getOffsetStep(stepIndex, timeZone);
+  return instantMs < step.startMs
+    ? getOffsetStep(stepIndex - 1, timeZone)
+    : step;
+}
+
 /** Local time minus UTC at `instantMs`. */
 export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
-  const { beforeMs, afterMs } = getSurroundingOffsets(
-    Math.floor(instantMs / DAY_MS),
-    timeZone,
-  );
-  if (beforeMs === afterMs) {
-    return beforeMs;
-  }
-  const isBeforeChange =
-    readMinuteOfDay(instantMs, timeZone) ===
-    getMinuteOfDay(instantMs + beforeMs);
-  return isBeforeChange ? beforeMs : afterMs;
+  const { beforeMs, afterMs, changeMs } = findOffsetStep(instantMs, timeZone);
+  return instantMs < changeMs ? beforeMs : afterMs;
 }
 
 export function isKnownTimeZone(timeZone: string): boolean {

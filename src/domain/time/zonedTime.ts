@@ -9,7 +9,7 @@ import {
 } from './calendarDate';
 import type { InstantRange } from './instantRange';
 import { DAY_MS, MINUTE_MS } from './units';
-import { getSurroundingOffsets, getUtcOffsetMs } from './utcOffset';
+import { getUtcOffsetMs } from './utcOffset';
 
 /**
  * The instant at which clocks in `timeZone` show `time` on `date`. A skipped
@@ -20,9 +20,10 @@ export function toInstantMs(
   time: WallTime,
   timeZone: string,
 ): number {
-  const epochDay = toEpochDay(date);
-  const wallClockMs = epochDay * DAY_MS + toMinuteOfDay(time) * MINUTE_MS;
-  const { beforeMs, afterMs } = getSurroundingOffsets(epochDay, timeZone);
+  const wallClockMs =
+    toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS;
+  const beforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const afterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
   const isValidOffset = (offsetMs: number): boolean =>
     getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
   const isAfterChange =

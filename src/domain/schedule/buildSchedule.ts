@@ -15,6 +15,7 @@ function createMarket(
     lunch,
     holidays: new Map(sortedHolidays.map(holiday => [holiday.date, holiday])),
     tradingDayCache: new Map(),
+    statusIntervalCache: new Map(),
   };
 }
 

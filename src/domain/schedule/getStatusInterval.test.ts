@@ -13,6 +13,12 @@ describe('getStatusInterval', () => {
     );
   });
 
+  test('reuses an interval after a lookup at another instant', () => {
+    const interval = getIntervalAt('XNYS', '2027-01-12T15:00Z');
+    getIntervalAt('XNYS', '2027-06-01T15:00Z');
+    expect(getIntervalAt('XNYS', '2027-01-12T16:00Z')).toBe(interval);
+  });
+
   test.each([
     ['2027-01-18T04:59:59Z', undefined],
     ['2027-01-18T05:00:00Z', 'Martin Luther King Jr. Day'],

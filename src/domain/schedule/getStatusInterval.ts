@@ -1,4 +1,6 @@
+import { getOrCreate } from '../getOrCreate';
 import { containsInstant, type InstantRange } from '../time/instantRange';
+import { DAY_MS } from '../time/units';
 import { getDayRange, getZonedDate } from '../time/zonedTime';
 import {
   getTradingDay,
@@ -58,6 +60,22 @@ function buildStatusInterval(
   };
 }
 
+function getCachedInterval(market: Market, instantMs: number): StatusInterval {
+  const cachedIntervals = getOrCreate(
+    market.statusIntervalCache,
+    Math.floor(instantMs / DAY_MS),
+    () => [],
+  );
+  let interval = cachedIntervals.find(cached =>
+    containsInstant(cached, instantMs),
+  );
+  if (!interval) {
+    interval = buildStatusInterval(market, instantMs);
+    cachedIntervals.push(interval);
+  }
+  return interval;
+}
+
 /**
  * The interval that contains `instantMs`. A closed interval also ends at the
  * market's midnight, where a holiday can start or end. Repeated calls within
@@ -71,7 +89,7 @@ export function getStatusInterval(
     !market.lastStatusInterval ||
     !containsInstant(market.lastStatusInterval, instantMs)
   ) {
-    market.lastStatusInterval = buildStatusInterval(market, instantMs);
+    market.lastStatusInterval = getCachedInterval(market, instantMs);
   }
   return market.lastStatusInterval;
 }
@@ -83,7 +101,7 @@ export function getNextPhaseInterval(
 ): StatusInterval {
   let next = interval;
   do {
-    next = buildStatusInterval(market, next.endMs);
+    next = getCachedInterval(market, next.endMs);
   } while (next.phase === 'closed' && interval.phase === 'closed');
   return next;
 }

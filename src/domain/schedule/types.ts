@@ -59,6 +59,8 @@ export type Market = Pick<Exchange, 'tz' | 'sessions' | 'lunch'> & {
   /** In date order. */
   holidays: Map<CalendarDate, MarketHoliday>;
   tradingDayCache: Map<CalendarDate, TradingDay | undefined>;
+  /** By UTC epoch day, the intervals that a lookup on that day has found. */
+  statusIntervalCache: Map<number, StatusInterval[]>;
   lastStatusInterval?: StatusInterval;
 };
 

@@ -2,11 +2,6 @@ import { getStatusInterval } from '../schedule/getStatusInterval';
 import type { Market, StatusInterval } from '../schedule/types';
 import type { InstantRange } from '../time/instantRange';
 
-const cacheByMarket = new WeakMap<
-  Market,
-  InstantRange & { changes: StatusInterval[] }
->();
-
 /** The engine splits a closure at each midnight, where often nothing changes. */
 function continuesClosure(
   previous: StatusInterval | undefined,
@@ -19,7 +14,8 @@ function continuesClosure(
   );
 }
 
-function computeStatusChanges(
+/** The intervals that cover `range`; each applies until the next one starts. */
+export function listStatusChanges(
   market: Market,
   range: InstantRange,
 ): StatusInterval[] {
@@ -33,20 +29,4 @@ function computeStatusChanges(
     instantMs = interval.endMs;
   }
   return changes;
-}
-
-/**
- * The intervals that cover `range`; each applies until the next one starts.
- * They are nearly all of a snapshot's cost, so the latest range is cached.
- */
-export function listStatusChanges(
-  market: Market,
-  range: InstantRange,
-): StatusInterval[] {
-  let cached = cacheByMarket.get(market);
-  if (cached?.startMs !== range.startMs || cached.endMs !== range.endMs) {
-    cached = { ...range, changes: computeStatusChanges(market, range) };
-    cacheByMarket.set(market, cached);
-  }
-  return cached.changes;
 }

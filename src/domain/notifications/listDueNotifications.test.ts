@@ -241,6 +241,21 @@ describe('holiday reminders', () => {
     ]);
   });
 
+  it.each([
+    ['Pacific/Kiritimati', 'holiday:XNYS:2027-01-18', '2027-01-18T04:00'],
+    ['Pacific/Pago_Pago', 'holiday:XASX:2027-01-26', '2027-01-25T05:00'],
+    ['Europe/Paris', 'holiday:XTKS:2027-02-11', '2027-02-10T17:00'],
+    ['America/Los_Angeles', 'holiday:XASX:2027-01-26', '2027-01-25T02:00'],
+  ])('are found in %s in a range of one second', (timeZone, key, minute) => {
+    expect(
+      listDueItems(
+        { reminders: { [key]: true }, timeZone },
+        `${minute}:00Z`,
+        `${minute}:01Z`,
+      ),
+    ).toMatchObject([{ id: key }]);
+  });
+
   test('ignore a key that is not in the bundle', () => {
     expect(listReminders('holiday:XNYS:2027-01-19', 'Europe/London')).toEqual(
       [],

@@ -8,6 +8,7 @@ import {
   isDecisionReminderOn,
   isHolidayReminderOn,
 } from '../settings/settings';
+import { fromEpochDay } from '../time/calendarDate';
 import { containsInstant, type InstantRange } from '../time/instantRange';
 import { DAY_MS, HOUR_MS } from '../time/units';
 import { listZonedDates, toInstantMs } from '../time/zonedTime';
@@ -101,12 +102,18 @@ const listDecisionNotifications: NotificationSource = (
       decision,
     }));
 
-const listHolidayNotifications: NotificationSource = ({
-  schedule,
-  settings,
-  timeZone,
-}) =>
-  schedule.bundle.holidays.flatMap(holiday => {
+const listHolidayNotifications: NotificationSource = (
+  { schedule, settings, timeZone },
+  range,
+) => {
+  // An exchange's date is at most a day from the date in UTC.
+  const { startMs, endMs } = extendToSubjects(range);
+  const firstDate = fromEpochDay(Math.floor(startMs / DAY_MS) - 1);
+  const lastDate = fromEpochDay(Math.floor(endMs / DAY_MS) + 1);
+  const holidays = schedule.bundle.holidays.filter(
+    ({ date }) => firstDate <= date && date <= lastDate,
+  );
+  return holidays.flatMap(holiday => {
     const market = schedule.markets.get(holiday.exchangeId);
     if (
       !market ||
@@ -125,6 +132,7 @@ const listHolidayNotifications: NotificationSource = ({
       entry,
     };
   });
+};
 
 const listDigestNotifications: NotificationSource = (input, range) => {
   const { digestTime } = input.settings;

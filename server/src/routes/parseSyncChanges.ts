@@ -15,16 +15,16 @@ function findRecordIds(issue: z.core.$ZodIssue, body: unknown): string[] {
   if (issue.code === 'unrecognized_keys') {
     return issue.keys;
   }
-  const [collection, position] = issue.path;
-  if (collection === undefined || position === undefined) {
+  const [collection, indexOrField] = issue.path;
+  if (collection === undefined || indexOrField === undefined) {
     return [];
   }
   if (collection === 'settings') {
-    return [String(position)];
+    return [String(indexOrField)];
   }
   const id = getValueAtPath(body, [
     collection,
-    position,
+    indexOrField,
     collection === 'reminders' ? 'key' : 'id',
   ]);
   return typeof id === 'string' ? [id] : [];

@@ -6,7 +6,7 @@ function normalizeInput(text: string): string {
   return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 }
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .max(320)
   .transform(text => normalizeInput(text).trim().toLowerCase())
@@ -17,7 +17,7 @@ export const emailSchema = z
   )
   .describe('Case, character width and surrounding spaces are ignored.');
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(32)
   .transform(text => normalizeInput(text).replace(/[\s\p{Pd}]/gu, ''))

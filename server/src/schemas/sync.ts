@@ -110,7 +110,6 @@ export const syncStateSchema = z
 
 export type SyncedAlarm = z.infer<typeof syncedAlarmSchema>;
 export type AlarmTombstone = z.infer<typeof alarmTombstoneSchema>;
-export type SyncedReminder = z.infer<typeof syncedReminderSchema>;
 export type SyncedSettings = z.infer<typeof syncedSettingsSchema>;
 /** The shape of both a request's changes and an account's stored records. */
 export type SyncRecords = z.infer<typeof syncChangesSchema>;

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import { publishBundleFile } from '../../src/services/bundle/publishBundleFile.js';
 import { APP_BUNDLE_FILE, readAppBundle } from '../support/appBundle.js';
+import { test } from '../support/fixtures.js';
 import { getRefusal } from '../support/responses.js';
 
 test("serves the app's bundle unchanged, without a token", async ({

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import { buildWrongCode, EMAIL, type Client } from '../support/createClient.js';
+import { test } from '../support/fixtures.js';
 
 function submitForm(client: Client, fields: object = {}) {
   return client.http

@@ -1,11 +1,11 @@
-import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import { pino } from 'pino';
+import { expect } from 'vitest';
 import { z } from 'zod';
 import { consoleMailer } from '../../dev/consoleMailer.js';
 import document from '../../openapi.json' with { type: 'json' };
 import { createApp } from '../../src/createApp.js';
 import { readAppBundle } from '../support/appBundle.js';
+import { test } from '../support/fixtures.js';
 import {
   buildAlarm,
   buildReminder,

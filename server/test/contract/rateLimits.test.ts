@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time.js';
 import type { Client } from '../support/createClient.js';
+import { test } from '../support/fixtures.js';
 import { buildList } from '../support/records.js';
 import { countStatuses, getRefusal } from '../support/responses.js';
 

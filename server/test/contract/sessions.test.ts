@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import { hashToken } from '../../src/core/hashing.js';
 import { DAY_MS } from '../../src/core/time.js';
 import { purgeExpired } from '../../src/services/auth/purgeExpired.js';
+import { test } from '../support/fixtures.js';
 import { buildAlarm } from '../support/records.js';
 import { getRefusal } from '../support/responses.js';
 

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import type { Device } from '../support/createClient.js';
+import { test } from '../support/fixtures.js';
 import {
   buildAlarm,
   buildAlarmId,

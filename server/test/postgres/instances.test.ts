@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { test as baseTest } from '../support/fixtures.js';
 import { buildWrongCode, type Client } from '../support/createClient.js';
 import { runQuery } from '../support/database.js';
+import { test as baseTest } from '../support/fixtures.js';
 import { openRepositories } from '../support/openRepositories.js';
 import { buildAlarm, buildList, NO_CHANGES } from '../support/records.js';
 

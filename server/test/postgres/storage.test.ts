@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.js';
 import { MINUTE_MS } from '../../src/core/time.js';
 import { purgeExpired } from '../../src/services/auth/purgeExpired.js';
 import { runQuery } from '../support/database.js';
+import { test } from '../support/fixtures.js';
 import { buildAlarm, buildList } from '../support/records.js';
 
 test('stores no readable address, code, token or IP address', async ({

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../core/time.js';
 import type { Issue } from '../../core/validation.js';
 import type { Exchange, Session } from '../../schemas/exchange.js';
 import {
@@ -10,7 +11,7 @@ import {
 } from './checks.js';
 
 /** Seasonal hours can end on a Friday and the next ones start on Monday. */
-const MAX_SEASON_GAP_MS = 3 * 24 * 60 * 60 * 1000;
+const MAX_SEASON_GAP_MS = 3 * DAY_MS;
 
 /** An absent date is an open end of a validity range. */
 function isInOrder(

@@ -12,7 +12,6 @@ export type ScheduleBundle = Schemas['ScheduleBundle'];
 export type Session = Schemas['Session'];
 export type TimeRange = Schemas['TimeRange'];
 
-export type AlarmTombstone = Schemas['AlarmTombstone'];
 export type SyncChanges = Schemas['SyncChanges'];
 export type SyncedAlarm = Schemas['SyncedAlarm'];
 export type SyncedReminder = Schemas['SyncedReminder'];

@@ -25,6 +25,7 @@ export function createAppStore(services: Services): AppStore {
       sync: createSerialQueue(),
       surfaces: createSerialQueue(),
     },
+    published: {},
   };
   const listeners = createListenerMiddleware<
     RootState,

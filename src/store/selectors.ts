@@ -77,7 +77,7 @@ export const selectPinnedMarket = createSelector(
   getPinnedMarket,
 );
 
-export const selectTrackedMarkets = createSelector(
+const selectTrackedMarkets = createSelector(
   [selectSchedule, selectSettings, selectActiveAlarms],
   getTrackedMarkets,
 );

@@ -7,6 +7,7 @@ import type {
 import type { Services } from '../services/Services';
 import type { SerialQueue } from './createSerialQueue';
 import type { rootReducer } from './rootReducer';
+import type { PublishedSurfaces } from './surfaces/types';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -17,6 +18,7 @@ export type ThunkExtra = {
     'notifications' | 'billing' | 'sync' | 'surfaces',
     SerialQueue
   >;
+  published: PublishedSurfaces;
 };
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

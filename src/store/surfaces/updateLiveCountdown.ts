@@ -3,7 +3,6 @@ import { MINUTE_MS } from '../../domain/time/units';
 import { LIVE_COUNTDOWN_SLOT_COUNT } from '../notifications/replanNotifications';
 import { liveCountdownChanged } from '../preferencesSlice';
 import type { AppThunk } from '../types';
-import { getPublishedState } from './getPublishedState';
 import { selectLiveCountdownInput } from './surfaceSelectors';
 
 /**
@@ -13,13 +12,12 @@ import { selectLiveCountdownInput } from './surfaceSelectors';
 const RESHOW_INTERVAL_MS = MINUTE_MS;
 
 function endLiveCountdown(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, extra) => {
+  return async (dispatch, getState, { services, published }) => {
     if (getState().preferences.liveCountdownExchangeId !== null) {
       dispatch(liveCountdownChanged(null));
     }
-    const published = getPublishedState(extra);
     if (published.liveCountdown !== 'ended') {
-      await extra.services.liveCountdown.end();
+      await services.liveCountdown.end();
       published.liveCountdown = 'ended';
     }
   };
@@ -27,13 +25,13 @@ function endLiveCountdown(): AppThunk<Promise<void>> {
 
 /** Makes the lock screen match the state. Resolves to false if the OS refuses. */
 export function updateLiveCountdown(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, extra) => {
+  return async (dispatch, getState, { services, published }) => {
     const input = selectLiveCountdownInput(getState());
     if (!input) {
       await dispatch(endLiveCountdown());
       return true;
     }
-    const { liveCountdown, clock } = extra.services;
+    const { liveCountdown, clock } = services;
     const nowMs = clock.getNowMs();
     const countdowns = buildLiveCountdowns(
       input,
@@ -41,7 +39,6 @@ export function updateLiveCountdown(): AppThunk<Promise<boolean>> {
       1 + LIVE_COUNTDOWN_SLOT_COUNT,
     );
     const json = JSON.stringify(countdowns);
-    const published = getPublishedState(extra);
     const previous = published.liveCountdown;
     if (
       typeof previous === 'object' &&

@@ -4,14 +4,12 @@ import {
 } from '../../domain/snapshot/buildSnapshot';
 import { listStatusChanges } from '../../domain/snapshot/listStatusChanges';
 import type { AppThunk } from '../types';
-import { getPublishedState } from './getPublishedState';
 import { selectSnapshotInput } from './surfaceSelectors';
 
 /** Does nothing unless an input or the day has changed. */
 export function updateSnapshot(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, extra) => {
-    const { widgets, clock } = extra.services;
-    const published = getPublishedState(extra);
+  return async (_dispatch, getState, { services, published }) => {
+    const { widgets, clock } = services;
     const input = selectSnapshotInput(getState());
     const nowMs = clock.getNowMs();
     const range = getSnapshotRange(nowMs);
@@ -21,7 +19,7 @@ export function updateSnapshot(): AppThunk<Promise<void>> {
     ) {
       return;
     }
-    // Fills the cache one market at a time, so that no tap waits for all 18.
+    // Fills the cache one market at a time, so that no tap waits for all of them.
     for (const market of input.schedule.markets.values()) {
       await widgets.waitUntilIdle();
       listStatusChanges(market, range);

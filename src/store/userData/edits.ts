@@ -2,14 +2,14 @@ import uuid from 'react-native-uuid';
 import type { Alarm, AlarmDraft } from '../../domain/alarms/types';
 import type { SettingName, Settings } from '../../domain/settings/settings';
 import type { SyncRecord } from '../../domain/sync/records';
+import type { ClockService } from '../../services/ClockService';
 import { selectSettings } from '../selectors';
 import { toastShown } from '../toastSlice';
 import type { AppThunk } from '../types';
 import { recordEdited } from './userDataSlice';
 
-function createTimestamp(): AppThunk<string> {
-  return (_dispatch, _getState, { services }) =>
-    new Date(services.clock.getNowMs()).toISOString();
+function createTimestamp(clock: ClockService): string {
+  return new Date(clock.getNowMs()).toISOString();
 }
 
 /** Dates the edit by the device's clock, which a sync converts to the server's. */
@@ -18,15 +18,15 @@ function editRecord(
   id: string,
   fields: object,
 ): AppThunk {
-  return dispatch => {
-    const value = { ...fields, updatedAt: dispatch(createTimestamp()) };
+  return (dispatch, _getState, { services }) => {
+    const value = { ...fields, updatedAt: createTimestamp(services.clock) };
     dispatch(recordEdited({ collection, id, value }));
   };
 }
 
 export function createAlarm(draft: AlarmDraft): AppThunk {
-  return dispatch => {
-    const createdAt = dispatch(createTimestamp());
+  return (dispatch, _getState, { services }) => {
+    const createdAt = createTimestamp(services.clock);
     dispatch(
       saveAlarm({ ...draft, id: uuid.v4(), createdAt, updatedAt: createdAt }),
     );

@@ -3,6 +3,8 @@ import { FakeClockService } from '../dev/fakes/FakeClockService';
 import { FakeStorageService } from '../dev/fakes/FakeStorageService';
 import { createAppStore } from '../src/store/createAppStore';
 import { entitlementReceived } from '../src/store/entitlement/entitlementSlice';
+import { createAlarm } from '../src/store/userData/edits';
+import { createDraft } from './fixtures';
 
 /** Fake services on a stopped clock: Tuesday 12 January 2027, 15:00 in London. */
 export function createTestServices({
@@ -38,4 +40,18 @@ export function createTestDevice(options = {}) {
 /** A new process on the same device: storage and the OS's state remain. */
 export function restartDevice({ services }) {
   return { services, store: createAppStore(services) };
+}
+
+export function getAlarms({ store }) {
+  return store.getState().userData.alarms;
+}
+
+export function addAlarm(device, overrides = {}) {
+  device.store.dispatch(createAlarm(createDraft(overrides)));
+  return getAlarms(device).at(-1);
+}
+
+/** Waits for every pending promise callback, such as the store's listeners. */
+export function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
 }

@@ -24,6 +24,11 @@ export async function press(role, name) {
   await flushEffects();
 }
 
+export async function openLink({ services }, url) {
+  act(() => services.links.openUrl(url));
+  await flushEffects();
+}
+
 /** Moves the device's clock to `isoTime`, fires due notifications and ticks once. */
 export async function advanceTo({ services }, isoTime) {
   services.notifications.advanceTo(Date.parse(isoTime));

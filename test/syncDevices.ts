@@ -2,9 +2,8 @@ import { FakeServer } from '../dev/fakes/FakeServer';
 import { BackendError } from '../src/services/BackendService';
 import { signIn } from '../src/store/sync/signIn';
 import { syncNow } from '../src/store/sync/syncNow';
-import { createAlarm, saveAlarm } from '../src/store/userData/edits';
-import { createTestDevice } from './createTestDevice';
-import { createDraft } from './fixtures';
+import { saveAlarm } from '../src/store/userData/edits';
+import { createTestDevice, getAlarms } from './createTestDevice';
 
 export const EMAIL = 'trader@example.com';
 
@@ -56,15 +55,6 @@ export async function signInDevice(device, email = EMAIL, policy = 'merge') {
   const credentials = createCredentials(device, email);
   await device.store.dispatch(signIn(email, credentials, policy));
   await syncDevices(device);
-}
-
-export function getAlarms({ store }) {
-  return store.getState().userData.alarms;
-}
-
-export function addAlarm(device, overrides = {}) {
-  device.store.dispatch(createAlarm(createDraft(overrides)));
-  return getAlarms(device).at(-1);
 }
 
 export function setOffset(device, offsetMin) {

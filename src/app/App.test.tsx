@@ -1,16 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { createTestDevice, restartDevice } from '../../test/createTestDevice';
-import { createDraft } from '../../test/fixtures';
+import {
+  addAlarm,
+  createTestDevice,
+  restartDevice,
+} from '../../test/createTestDevice';
 import {
   advanceTo,
   flushEffects,
+  openLink,
   press,
   renderApp,
 } from '../../test/renderApp';
 import { builtInBundle } from '../domain/schedule/builtInBundle';
 import { selectBundle } from '../store/schedule/scheduleSlice';
-import { createAlarm } from '../store/userData/edits';
 
 async function changeAppState(state) {
   const [, listener] = AppState.addEventListener.mock.calls.findLast(
@@ -42,13 +45,9 @@ describe('deep links', () => {
     'bellhour://market',
     'bellhour://%',
   ])('%s lands on Markets', async url => {
-    const { services } = await renderApp(
-      createTestDevice(),
-      'bellhour://alarms',
-    );
+    const device = await renderApp(createTestDevice(), 'bellhour://alarms');
 
-    act(() => services.links.openUrl(url));
-    await flushEffects();
+    await openLink(device, url);
 
     expect(screen.getByRole('tab', { name: 'Markets' })).toBeSelected();
   });
@@ -96,7 +95,7 @@ describe('lifecycle', () => {
 
   test('a permission granted in the system settings is noticed on return', async () => {
     const device = createTestDevice({ permission: 'denied' });
-    device.store.dispatch(createAlarm(createDraft()));
+    addAlarm(device);
     await renderApp(device, 'bellhour://alarms');
     device.services.notifications.permissions.status = 'granted';
 

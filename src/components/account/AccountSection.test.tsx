@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { addAlarm } from '../../../test/createTestDevice';
 import { flushEffects, press, renderApp } from '../../../test/renderApp';
-import { addAlarm, createNetwork, EMAIL } from '../../../test/syncDevices';
+import { createNetwork, EMAIL } from '../../../test/syncDevices';
 
 const SETTINGS_URL = 'bellhour://settings';
 

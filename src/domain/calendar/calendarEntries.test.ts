@@ -1,9 +1,10 @@
 import { schedule, toIso } from '../../../test/fixtures';
+import { getMarket } from '../../../test/planFixtures';
 import { findCalendarEntry, listCalendarEntries } from './calendarEntries';
 import { getCalendarSources, getUnpublishedSources } from './calendarFilter';
 
 const LONDON = 'Europe/London';
-const favorites = [schedule.markets.get('XNYS')];
+const favorites = [getMarket('XNYS')];
 
 function listFebruaryKeys(filter) {
   const sources = getCalendarSources(schedule, filter, favorites);

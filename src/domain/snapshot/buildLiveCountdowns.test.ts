@@ -1,10 +1,11 @@
-import { createTestLocalizer, schedule, toIso } from '../../../test/fixtures';
+import { createTestLocalizer, toIso } from '../../../test/fixtures';
+import { getMarket } from '../../../test/planFixtures';
 import { buildLiveCountdowns } from './buildLiveCountdowns';
 
 function listCountdowns(exchangeId, now, count = 1) {
   return buildLiveCountdowns(
     {
-      market: schedule.markets.get(exchangeId),
+      market: getMarket(exchangeId),
       localizer: createTestLocalizer(),
       theme: 1,
     },

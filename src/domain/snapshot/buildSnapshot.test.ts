@@ -53,8 +53,12 @@ describe.each([
           const instants = [
             generatedAt,
             expiresAt - 1,
-            ...fractions.map(f => generatedAt + Math.floor(f * duration)),
-            ...minuteOffsets.map(m => generatedAt + ((m * 60) % duration)),
+            ...fractions.map(
+              fraction => generatedAt + Math.floor(fraction * duration),
+            ),
+            ...minuteOffsets.map(
+              minute => generatedAt + ((minute * 60) % duration),
+            ),
           ];
           for (const market of snapshot.markets) {
             instants.forEach(now => expectEngineState(snapshot, market, now));

@@ -1,11 +1,12 @@
 import { createDraft, schedule, toIso } from '../../../test/fixtures';
+import { getMarket } from '../../../test/planFixtures';
 import { buildTimeline } from './buildTimeline';
 
-function build(
+function buildTestTimeline(
   date,
   { exchangeIds = ['XNYS'], alarms = [], timeZone = 'Europe/London' } = {},
 ) {
-  const markets = exchangeIds.map(id => schedule.markets.get(id));
+  const markets = exchangeIds.map(getMarket);
   return buildTimeline({ schedule, markets, alarms, timeZone }, date);
 }
 
@@ -26,7 +27,7 @@ function listMarkerTimes(timeline, kind) {
 }
 
 test('markets run from east to west, before the five fixed lanes', () => {
-  const { lanes } = build('2027-01-27', {
+  const { lanes } = buildTestTimeline('2027-01-27', {
     exchangeIds: ['XNYS', 'XTKS', 'XLON'],
   });
 
@@ -47,11 +48,11 @@ test.each([
   ['2027-03-28', 23],
   ['2027-10-31', 25],
 ])('%s has %i hours in London', (date, hourCount) => {
-  expect(build(date).hourStartsMs).toHaveLength(hourCount);
+  expect(buildTestTimeline(date).hourStartsMs).toHaveLength(hourCount);
 });
 
 test('a lane includes the sessions that cross either midnight', () => {
-  expect(listBarTimes(build('2027-01-27'), 'market')).toEqual([
+  expect(listBarTimes(buildTestTimeline('2027-01-27'), 'market')).toEqual([
     ['afterHours', '2027-01-26T21:00:00Z', '2027-01-27T01:00:00Z'],
     ['overnight', '2027-01-27T02:00:00Z', '2027-01-27T09:00:00Z'],
     ['preMarket', '2027-01-27T09:00:00Z', '2027-01-27T14:30:00Z'],
@@ -61,7 +62,9 @@ test('a lane includes the sessions that cross either midnight', () => {
 });
 
 test("Friday's New York session is on Auckland's Saturday", () => {
-  const timeline = build('2027-01-30', { timeZone: 'Pacific/Auckland' });
+  const timeline = buildTestTimeline('2027-01-30', {
+    timeZone: 'Pacific/Auckland',
+  });
 
   expect(listBarTimes(timeline, 'market')).toContainEqual([
     'open',
@@ -71,7 +74,7 @@ test("Friday's New York session is on Auckland's Saturday", () => {
 });
 
 test('a holiday is a closed bar over the usual hours', () => {
-  const timeline = build('2027-01-18');
+  const timeline = buildTestTimeline('2027-01-18');
 
   expect(findLane(timeline, 'market').bars).toEqual([
     {
@@ -85,7 +88,7 @@ test('a holiday is a closed bar over the usual hours', () => {
 });
 
 test('the regular session of a half day carries its holiday', () => {
-  const { bars } = findLane(build('2027-11-26'), 'market');
+  const { bars } = findLane(buildTestTimeline('2027-11-26'), 'market');
 
   expect(bars.find(bar => bar.status === 'open')).toMatchObject({
     endMs: Date.parse('2027-11-26T18:00:00Z'),
@@ -94,20 +97,22 @@ test('the regular session of a half day carries its holiday', () => {
 });
 
 test('a day without sessions is one closed bar', () => {
-  expect(listBarTimes(build('2027-01-31'), 'market')).toEqual([
+  expect(listBarTimes(buildTestTimeline('2027-01-31'), 'market')).toEqual([
     ['closed', '2027-01-31T00:00:00Z', '2027-02-01T00:00:00Z'],
   ]);
 });
 
 test('futures halt at noon in Chicago on 18 January and resume at 17:00', () => {
-  expect(listBarTimes(build('2027-01-18'), 'futures')).toEqual([
+  expect(listBarTimes(buildTestTimeline('2027-01-18'), 'futures')).toEqual([
     ['open', '2027-01-17T23:00:00Z', '2027-01-18T18:00:00Z'],
     ['open', '2027-01-18T23:00:00Z', '2027-01-19T22:00:00Z'],
   ]);
 });
 
 test('a weekend has no overlap', () => {
-  expect(findLane(build('2027-01-30'), 'overlaps').overlaps).toEqual([]);
+  expect(
+    findLane(buildTestTimeline('2027-01-30'), 'overlaps').overlaps,
+  ).toEqual([]);
 });
 
 test('enabled alarms are marked at the time they ring, in order', () => {
@@ -117,14 +122,13 @@ test('enabled alarms are marked at the time they ring, in order', () => {
     createDraft({ id: 'disabled', offsetMin: 30, enabled: false }),
   ];
 
-  expect(listMarkerTimes(build('2027-01-27', { alarms }), 'alarms')).toEqual([
-    '2027-01-27T14:25:00Z',
-    '2027-01-27T20:55:00Z',
-  ]);
+  expect(
+    listMarkerTimes(buildTestTimeline('2027-01-27', { alarms }), 'alarms'),
+  ).toEqual(['2027-01-27T14:25:00Z', '2027-01-27T20:55:00Z']);
 });
 
 test("a decision is on the user's date", () => {
-  const timeline = build('2027-01-28', { timeZone: 'Asia/Tokyo' });
+  const timeline = buildTestTimeline('2027-01-28', { timeZone: 'Asia/Tokyo' });
 
   expect(listMarkerTimes(timeline, 'decisions')).toEqual([
     '2027-01-27T19:00:00Z',
@@ -132,7 +136,7 @@ test("a decision is on the user's date", () => {
 });
 
 test('funding continues through the weekend', () => {
-  expect(listMarkerTimes(build('2027-01-30'), 'funding')).toEqual([
+  expect(listMarkerTimes(buildTestTimeline('2027-01-30'), 'funding')).toEqual([
     '2027-01-30T00:00:00Z',
     '2027-01-30T08:00:00Z',
     '2027-01-30T16:00:00Z',

@@ -1,8 +1,9 @@
 import { createDraft, schedule, toIso } from '../../../test/fixtures';
+import { getMarket } from '../../../test/planFixtures';
 import { getNextEvent } from './getNextEvent';
 
-function getNext(now, alarms = []) {
-  const markets = [schedule.markets.get('XNYS')];
+function getNextKindAndTime(now, alarms = []) {
+  const markets = [getMarket('XNYS')];
   const { kind, atMs } = getNextEvent(
     { schedule, markets, alarms, timeZone: 'Europe/London' },
     Date.parse(now),
@@ -17,25 +18,25 @@ test.each([
   ['2027-01-27T21:30:00Z', 'futures', '2027-01-27T22:00:00Z'],
   ['2027-01-28T07:00:00Z', 'overlap', '2027-01-28T08:00:00Z'],
 ])('after %s comes %s', (now, kind, expectedTime) => {
-  expect(getNext(now)).toEqual([kind, expectedTime]);
+  expect(getNextKindAndTime(now)).toEqual([kind, expectedTime]);
 });
 
 test('an alarm comes before the open that it announces', () => {
-  expect(getNext('2027-01-27T14:00:00Z', [createDraft()])).toEqual([
+  expect(getNextKindAndTime('2027-01-27T14:00:00Z', [createDraft()])).toEqual([
     'alarm',
     '2027-01-27T14:25:00Z',
   ]);
 });
 
 test('an event at the current instant is no longer next', () => {
-  expect(getNext('2027-01-30T16:00:00Z')).toEqual([
+  expect(getNextKindAndTime('2027-01-30T16:00:00Z')).toEqual([
     'funding',
     '2027-01-31T00:00:00Z',
   ]);
 });
 
 test('a market open outranks the overlap that starts with it', () => {
-  expect(getNext('2027-01-27T14:00:00Z')).toEqual([
+  expect(getNextKindAndTime('2027-01-27T14:00:00Z')).toEqual([
     'market',
     '2027-01-27T14:30:00Z',
   ]);

@@ -1,17 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addAlarm, getAlarms } from '../../../test/createTestDevice';
 import {
   advanceTo,
   flushEffects,
   press,
   renderApp,
 } from '../../../test/renderApp';
-import {
-  addAlarm,
-  createNetwork,
-  EMAIL,
-  getAlarms,
-  signInDevice,
-} from '../../../test/syncDevices';
+import { createNetwork, EMAIL, signInDevice } from '../../../test/syncDevices';
 import { BackendError } from '../../services/BackendService';
 import { signOut } from '../../store/sync/signOut';
 

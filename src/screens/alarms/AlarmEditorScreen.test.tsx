@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { createTestDevice } from '../../../test/createTestDevice';
-import { createDraft } from '../../../test/fixtures';
+import {
+  addAlarm,
+  createTestDevice,
+  getAlarms,
+} from '../../../test/createTestDevice';
 import { advanceTo, press, renderApp } from '../../../test/renderApp';
-import { selectAlarms } from '../../store/selectors';
-import { createAlarm } from '../../store/userData/edits';
 
 function openNewAlarm(options = {}) {
   return renderApp(createTestDevice(options), 'bellhour://alarms/new');
@@ -11,7 +12,7 @@ function openNewAlarm(options = {}) {
 
 async function openStoredAlarm() {
   const device = createTestDevice();
-  device.store.dispatch(createAlarm(createDraft()));
+  addAlarm(device);
   await renderApp(device, 'bellhour://alarms');
   await press('button', /before open/);
   return device;
@@ -30,10 +31,6 @@ function listEventLabels() {
   return within(screen.getByLabelText('Event'))
     .getAllByRole('radio')
     .map(chip => chip.props.accessibilityLabel);
-}
-
-function getAlarms({ store }) {
-  return selectAlarms(store.getState());
 }
 
 test('a saved open alarm fires 5 minutes before the open', async () => {

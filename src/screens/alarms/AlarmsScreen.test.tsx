@@ -1,24 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  addAlarm,
   createTestDevice,
   restartDevice,
 } from '../../../test/createTestDevice';
-import { createDraft } from '../../../test/fixtures';
 import {
   advanceTo,
   flushEffects,
   press,
   renderApp,
 } from '../../../test/renderApp';
-import { createAlarm } from '../../store/userData/edits';
 
 const NYSE_ALARM = 'NYSE · 5 min before open · Mon–Fri';
 
 function createDeviceWithAlarms(drafts, options = {}) {
   const device = createTestDevice(options);
-  drafts.forEach(draft =>
-    device.store.dispatch(createAlarm(createDraft(draft))),
-  );
+  drafts.forEach(draft => addAlarm(device, draft));
   return device;
 }
 

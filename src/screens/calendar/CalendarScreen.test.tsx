@@ -4,6 +4,7 @@ import { toIso } from '../../../test/fixtures';
 import {
   advanceTo,
   flushEffects,
+  openLink,
   press,
   renderApp,
 } from '../../../test/renderApp';
@@ -190,11 +191,10 @@ describe('links', () => {
   });
 
   test('the same link reveals its entry a second time', async () => {
-    const { services } = await openCalendar({}, url);
+    const device = await openCalendar({}, url);
     await press('button', 'Today');
 
-    act(() => services.links.openUrl(url));
-    await flushEffects();
+    await openLink(device, url);
 
     expect(screen.getByLabelText(entryLabel)).toBeVisible();
   });

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestDevice } from '../../../test/createTestDevice';
-import { createDraft } from '../../../test/fixtures';
+import { addAlarm, createTestDevice } from '../../../test/createTestDevice';
 import { flushEffects, press, renderApp } from '../../../test/renderApp';
 import { selectSettings } from '../../store/selectors';
-import { createAlarm } from '../../store/userData/edits';
 
 function openMarket(exchangeId, device = createTestDevice()) {
   return renderApp(device, `bellhour://market/${exchangeId}`);
@@ -108,8 +106,8 @@ test('the star adds a favorite', async () => {
 
 test('only this market’s alarms are listed', async () => {
   const device = createTestDevice();
-  device.store.dispatch(createAlarm(createDraft()));
-  device.store.dispatch(createAlarm(createDraft({ exchangeId: 'XLON' })));
+  addAlarm(device);
+  addAlarm(device, { exchangeId: 'XLON' });
 
   await openMarket('XLON', device);
 

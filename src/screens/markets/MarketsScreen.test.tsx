@@ -14,7 +14,7 @@ function listRowCodes() {
     .map(row => row.props.accessibilityLabel.split(' ')[0]);
 }
 
-async function search(query) {
+async function enterQuery(query) {
   fireEvent.changeText(screen.getByLabelText('Search markets'), query);
   await flushEffects();
 }
@@ -144,7 +144,7 @@ test('a region chip keeps only its markets', async () => {
 test('a search narrows the list', async () => {
   await renderApp();
 
-  await search(' sao paulo');
+  await enterQuery(' sao paulo');
 
   expect(listRowCodes()).toEqual(['B3']);
 });
@@ -152,7 +152,7 @@ test('a search narrows the list', async () => {
 test('a search hides the pinned card', async () => {
   await renderApp();
 
-  await search('new york');
+  await enterQuery('new york');
 
   expect(screen.queryByRole('button', { name: /^Pinned market/ })).toBeNull();
 });
@@ -160,14 +160,14 @@ test('a search hides the pinned card', async () => {
 test('a search without results says that no markets match', async () => {
   await renderApp();
 
-  await search('Atlantis');
+  await enterQuery('Atlantis');
 
   expect(screen.getByText('No markets match')).toBeOnTheScreen();
 });
 
 test('"Clear filters" brings every market back', async () => {
   await renderApp();
-  await search('Atlantis');
+  await enterQuery('Atlantis');
 
   await press('button', 'Clear filters');
 

@@ -1,8 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { createTestDevice } from '../../../test/createTestDevice';
-import { createDraft } from '../../../test/fixtures';
+import { addAlarm, createTestDevice } from '../../../test/createTestDevice';
 import { flushEffects, press, renderApp } from '../../../test/renderApp';
-import { createAlarm } from '../../store/userData/edits';
 
 /** Opens the paywall from Settings; `billingState` is then assigned to the fake store. */
 async function openPaywall({ source, ...billingState } = {}) {
@@ -26,7 +24,7 @@ function getPlanLabels() {
 test('Add alarm opens the paywall for a free user with three alarms', async () => {
   const device = createTestDevice();
   for (const offsetMin of [5, 10, 15]) {
-    device.store.dispatch(createAlarm(createDraft({ offsetMin })));
+    addAlarm(device, { offsetMin });
   }
   await renderApp(device, 'bellhour://alarms');
 

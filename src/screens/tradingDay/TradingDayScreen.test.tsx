@@ -1,23 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { createTestDevice } from '../../../test/createTestDevice';
+import { screen } from '@testing-library/react-native';
+import { addAlarm, createTestDevice } from '../../../test/createTestDevice';
 import { createDraft } from '../../../test/fixtures';
-import {
-  advanceTo,
-  flushEffects,
-  press,
-  renderApp,
-} from '../../../test/renderApp';
-import { createAlarm } from '../../store/userData/edits';
+import { advanceTo, openLink, press, renderApp } from '../../../test/renderApp';
 
 function openTradingDay(options = {}, alarmDrafts = []) {
   const device = createTestDevice({ now: '2027-01-27T14:47:00Z', ...options });
-  alarmDrafts.forEach(draft => device.store.dispatch(createAlarm(draft)));
+  alarmDrafts.forEach(draft => addAlarm(device, draft));
   return renderApp(device, 'bellhour://trading-day');
-}
-
-async function openLink({ services }, url) {
-  act(() => services.links.openUrl(url));
-  await flushEffects();
 }
 
 function getButton(name) {

@@ -1,11 +1,11 @@
 import {
+  addAlarm,
   createTestDevice,
   restartDevice,
 } from '../../../test/createTestDevice';
-import { createDraft } from '../../../test/fixtures';
 import { refreshApp } from '../refreshApp';
 import { selectAlarms, selectIsPro, selectSettings } from '../selectors';
-import { changeSetting, createAlarm } from '../userData/edits';
+import { changeSetting } from '../userData/edits';
 import { refreshEntitlement, watchEntitlement } from './refreshEntitlement';
 
 beforeEach(() => jest.useFakeTimers());
@@ -16,7 +16,7 @@ async function createSubscriberDevice() {
   const device = createTestDevice({ tier: 'pro' });
   const { store, services } = device;
   for (const offsetMin of [5, 10, 15, 20, 25]) {
-    store.dispatch(createAlarm(createDraft({ offsetMin })));
+    addAlarm(device, { offsetMin });
     services.clock.advanceTo(services.clock.getNowMs() + 1000);
   }
   store.dispatch(changeSetting('theme', 5));

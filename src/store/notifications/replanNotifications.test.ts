@@ -1,5 +1,8 @@
 import {
+  addAlarm,
   createTestDevice,
+  flushPromises,
+  getAlarms,
   restartDevice,
 } from '../../../test/createTestDevice';
 import { createDraft, toIso } from '../../../test/fixtures';
@@ -24,7 +27,7 @@ const PRO = { tier: 'pro', source: 'yearly' };
 /** Dispatches `action` and waits for the store's listeners, without a replan of its own. */
 async function dispatchAndWait({ store }, action) {
   await store.dispatch(action);
-  await new Promise(resolve => setImmediate(resolve));
+  await flushPromises();
 }
 
 /** Creates one NYSE opening alarm per offset, a second apart. */
@@ -53,7 +56,7 @@ describe('the queue follows', () => {
 
   test('an edit', async () => {
     const device = await createDeviceWithAlarms([5]);
-    const [alarm] = selectAlarms(device.store.getState());
+    const [alarm] = getAlarms(device);
     await dispatchAndWait(device, saveAlarm({ ...alarm, offsetMin: 120 }));
     expect(deliverUntil(device, '2027-01-14')).toEqual([
       '2027-01-13T12:30:00Z',
@@ -62,19 +65,16 @@ describe('the queue follows', () => {
 
   test('a disabled alarm', async () => {
     const device = await createDeviceWithAlarms([5]);
-    const [alarm] = selectAlarms(device.store.getState());
+    const [alarm] = getAlarms(device);
     await dispatchAndWait(device, saveAlarm({ ...alarm, enabled: false }));
     expect(device.services.notifications.pending).toEqual([]);
   });
 
   test('a deletion during a replan', async () => {
     const device = createTestDevice();
-    device.store.dispatch(createAlarm(createDraft()));
+    addAlarm(device);
     await Promise.resolve();
-    await dispatchAndWait(
-      device,
-      deleteAlarm(selectAlarms(device.store.getState())[0]),
-    );
+    await dispatchAndWait(device, deleteAlarm(getAlarms(device)[0]));
     expect(device.services.notifications.pending).toEqual([]);
   });
 
@@ -150,9 +150,7 @@ describe('delivery', () => {
     const device = await createDeviceWithAlarms([5]);
     deliverUntil(device, '2027-01-20');
     await dispatchAndWait(device, replanNotifications());
-    expect(selectAlarms(device.store.getState())[0].updatedAt).toBe(
-      '2027-01-12T15:00:01.000Z',
-    );
+    expect(getAlarms(device)[0].updatedAt).toBe('2027-01-12T15:00:01.000Z');
   });
 });
 
@@ -187,7 +185,7 @@ describe('when Pro expires', () => {
 
   test('turning an active alarm off activates the next oldest', async () => {
     const device = await createExpiredDevice();
-    const [oldest] = selectAlarms(device.store.getState());
+    const [oldest] = getAlarms(device);
     await dispatchAndWait(device, saveAlarm({ ...oldest, enabled: false }));
     expect(listDeliveredTimes(device)).toEqual(['14:00', '14:10', '14:20']);
   });

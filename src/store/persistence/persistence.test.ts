@@ -1,9 +1,10 @@
 import {
+  addAlarm,
   createTestDevice,
   createTestServices,
+  getAlarms,
   restartDevice,
 } from '../../../test/createTestDevice';
-import { addAlarm, getAlarms } from '../../../test/syncDevices';
 // Installed apps hold this format: never edit the file, add a migration.
 import format1Document from './format1.fixture.json';
 

@@ -1,5 +1,6 @@
 import {
   createTestDevice,
+  flushPromises,
   restartDevice,
 } from '../../../test/createTestDevice';
 import { FREE_ENTITLEMENT } from '../../domain/entitlement/entitlement';
@@ -78,7 +79,7 @@ describe('the snapshot', () => {
     services.widgets.waitUntilIdle = () => new Promise(() => {});
 
     store.dispatch(updateSurfaces());
-    await new Promise(setImmediate);
+    await flushPromises();
 
     expect(services.widgets.publishCount).toBe(0);
   });

@@ -1,7 +1,6 @@
+import { addAlarm, getAlarms } from '../../../test/createTestDevice';
 import {
-  addAlarm,
   createNetwork,
-  getAlarms,
   interceptResponse,
   setOffset,
   signInDevice,

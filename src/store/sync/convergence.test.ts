@@ -1,10 +1,9 @@
 import fc from 'fast-check';
-import { restartDevice } from '../../../test/createTestDevice';
+import { getAlarms, restartDevice } from '../../../test/createTestDevice';
 import { createDraft } from '../../../test/fixtures';
 import {
   createNetwork,
   dropPushResponse,
-  getAlarms,
   interceptResponse,
   syncDevices,
 } from '../../../test/syncDevices';

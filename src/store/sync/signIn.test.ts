@@ -1,9 +1,8 @@
+import { addAlarm, getAlarms } from '../../../test/createTestDevice';
 import {
-  addAlarm,
   createCredentials,
   createNetwork,
   EMAIL,
-  getAlarms,
   signInDevice,
   syncDevices,
 } from '../../../test/syncDevices';

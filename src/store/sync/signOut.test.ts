@@ -1,8 +1,10 @@
-import { restartDevice } from '../../../test/createTestDevice';
 import {
   addAlarm,
-  createNetwork,
   getAlarms,
+  restartDevice,
+} from '../../../test/createTestDevice';
+import {
+  createNetwork,
   interceptResponse,
   signInDevice,
   syncDevices,

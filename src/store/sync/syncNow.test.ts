@@ -1,9 +1,12 @@
-import { restartDevice } from '../../../test/createTestDevice';
 import {
   addAlarm,
+  flushPromises,
+  getAlarms,
+  restartDevice,
+} from '../../../test/createTestDevice';
+import {
   createNetwork,
   dropPushResponse,
-  getAlarms,
   interceptResponse,
   setOffset,
   signInDevice,
@@ -22,8 +25,6 @@ import { selectQueuedCount, selectSyncStatus } from './selectSyncStatus';
 
 let network, phone, tablet;
 
-const waitForTasks = () => new Promise(resolve => setImmediate(resolve));
-
 beforeEach(async () => {
   network = createNetwork();
   phone = await network.addSignedInDevice();
@@ -32,7 +33,7 @@ beforeEach(async () => {
 
 test('an edit is sent without being asked', async () => {
   addAlarm(phone, { exchangeId: 'XTKS' });
-  await waitForTasks();
+  await flushPromises();
 
   expect(network.getRecords().alarms).toMatchObject([{ exchangeId: 'XTKS' }]);
 });
@@ -42,7 +43,7 @@ test('a burst of edits is sent in one request', async () => {
   const fetchSyncState = jest.spyOn(phone.services.backend, 'fetchSyncState');
 
   [1, 2, 3].forEach(offsetMin => addAlarm(phone, { offsetMin }));
-  await waitForTasks();
+  await flushPromises();
 
   expect(fetchSyncState).toHaveBeenCalledTimes(1);
   expect(pushChanges).toHaveBeenCalledTimes(1);
@@ -53,7 +54,7 @@ test('an alarm from another device is scheduled', async () => {
   addAlarm(phone);
 
   await syncDevices(phone, tablet);
-  await waitForTasks();
+  await flushPromises();
 
   expect(scheduledBefore).toEqual([]);
   expect(await tablet.services.notifications.getPending()).not.toEqual([]);
@@ -232,7 +233,7 @@ describe('without Pro', () => {
     freePhone.store.dispatch(
       entitlementReceived({ tier: 'pro', source: 'monthly' }),
     );
-    await waitForTasks();
+    await flushPromises();
 
     expect(network.getRecords().alarms).toHaveLength(1);
   });

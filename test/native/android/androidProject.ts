@@ -1,7 +1,7 @@
 import { DOMParser } from '@xmldom/xmldom';
 import { readText } from '../repositoryFiles';
 
-export const MAIN_DIRECTORY = 'android/app/src/main';
+const MAIN_DIRECTORY = 'android/app/src/main';
 export const RESOURCE_DIRECTORY = `${MAIN_DIRECTORY}/res`;
 export const KOTLIN_DIRECTORY = `${MAIN_DIRECTORY}/java/com/bellhour/app`;
 export const MANIFEST_PATH = `${MAIN_DIRECTORY}/AndroidManifest.xml`;

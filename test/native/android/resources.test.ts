@@ -28,7 +28,7 @@ function getDefinitions(filePath: string) {
   ];
 }
 
-function findUndefined(references: string[]) {
+function findUndefinedResources(references: string[]) {
   const definitions = [...xmlPaths.flatMap(getDefinitions), ...soundNames];
   return references.filter(reference => !definitions.includes(reference));
 }
@@ -45,7 +45,7 @@ test('every resource that XML references exists', () => {
   );
 
   expect(references).toContain('xml/market_widget_info');
-  expect(findUndefined(references)).toEqual([]);
+  expect(findUndefinedResources(references)).toEqual([]);
 });
 
 test('every resource that Kotlin references exists', () => {
@@ -56,7 +56,7 @@ test('every resource that Kotlin references exists', () => {
     .map(reference => reference.replace('.', '/'));
 
   expect(references).toContain('layout/widget_frame');
-  expect(findUndefined(references)).toEqual([]);
+  expect(findUndefinedResources(references)).toEqual([]);
 });
 
 test('the resource shrinker keeps every sound and the notification icon', () => {

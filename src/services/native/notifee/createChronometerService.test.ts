@@ -3,11 +3,8 @@ import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
 } from '@notifee/react-native';
-import {
-  createTestLocalizer,
-  schedule,
-  toIso,
-} from '../../../../test/fixtures';
+import { createTestLocalizer, toIso } from '../../../../test/fixtures';
+import { getMarket } from '../../../../test/planFixtures';
 import { buildLiveCountdowns } from '../../../domain/snapshot/buildLiveCountdowns';
 import { HOUR_MS } from '../../../domain/time/units';
 import { createChronometerService } from './createChronometerService';
@@ -22,7 +19,7 @@ const plan = {
   channelName: 'Live countdown',
   countdowns: buildLiveCountdowns(
     {
-      market: schedule.markets.get('XNYS'),
+      market: getMarket('XNYS'),
       localizer: createTestLocalizer(),
       theme: 1,
     },

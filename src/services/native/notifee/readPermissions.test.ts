@@ -9,7 +9,7 @@ jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
 
-function readWith({
+function readMockedPermissions({
   authorizationStatus = AuthorizationStatus.AUTHORIZED,
   alarm = AndroidNotificationSetting.ENABLED,
   sound = IOSNotificationSetting.ENABLED,
@@ -32,7 +32,7 @@ test.each([
   ['NOT_DETERMINED', 'undetermined'],
   ['PROVISIONAL', 'denied'],
 ])('reports %s as %s', async (name, expectedStatus) => {
-  const { status } = await readWith({
+  const { status } = await readMockedPermissions({
     authorizationStatus: AuthorizationStatus[name],
   });
 
@@ -43,7 +43,9 @@ test.each([
   ['alarm-bell-v1', 'denied'],
   ['alerts-v1', 'granted'],
 ])('reports the blocked channel %s as %s', async (id, expectedStatus) => {
-  const { status } = await readWith({ channels: [{ id, blocked: true }] });
+  const { status } = await readMockedPermissions({
+    channels: [{ id, blocked: true }],
+  });
 
   expect(status).toBe(expectedStatus);
 });
@@ -53,7 +55,7 @@ test.each([
   ['NOT_SUPPORTED', true],
   ['DISABLED', false],
 ])('reports the alarm setting %s as exact: %s', async (name, expected) => {
-  const { canScheduleExactly } = await readWith({
+  const { canScheduleExactly } = await readMockedPermissions({
     alarm: AndroidNotificationSetting[name],
   });
 
@@ -66,12 +68,14 @@ test.each([
 ])(
   'reports the activity %s as a power manager: %s',
   async (activity, expected) => {
-    expect((await readWith({ activity })).hasPowerManager).toBe(expected);
+    expect((await readMockedPermissions({ activity })).hasPowerManager).toBe(
+      expected,
+    );
   },
 );
 
 test('reports that sounds are switched off on iOS', async () => {
-  const { canPlaySound } = await readWith({
+  const { canPlaySound } = await readMockedPermissions({
     sound: IOSNotificationSetting.DISABLED,
   });
 

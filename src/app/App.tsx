@@ -6,10 +6,12 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { TickContext } from '../hooks/useClock';
+import { SheetQueueContext } from '../hooks/useIsSheetPresented';
 import { ServicesContext } from '../hooks/useServices';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { Services } from '../services/Services';
 import type { AppStore } from '../store/createAppStore';
+import { createSerialQueue } from '../store/createSerialQueue';
 import { createTicker } from './createTicker';
 import { ErrorBoundary } from './ErrorBoundary';
 import { startAppLifecycle } from './startAppLifecycle';
@@ -23,6 +25,7 @@ type Props = {
 
 export function App({ services, store }: Props): ReactElement {
   const [ticker] = useState(() => createTicker(services.clock));
+  const [sheetQueue] = useState(createSerialQueue);
   useEffect(
     () => startAppLifecycle(store, services, ticker),
     [services, store, ticker],
@@ -36,7 +39,9 @@ export function App({ services, store }: Props): ReactElement {
             <TickContext value={ticker}>
               <ThemeProvider>
                 <ErrorBoundary>
-                  <RootNavigator />
+                  <SheetQueueContext value={sheetQueue}>
+                    <RootNavigator />
+                  </SheetQueueContext>
                 </ErrorBoundary>
               </ThemeProvider>
             </TickContext>

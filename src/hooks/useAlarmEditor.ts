@@ -6,7 +6,7 @@ import {
 import { useRef, useState } from 'react';
 import { createAlarmDraft, toAlarmDraft } from '../domain/alarms/alarmDraft';
 import type { AlarmDraft } from '../domain/alarms/types';
-import { getTabAction } from '../navigation/actions';
+import { getScreenAction, getTabAction } from '../navigation/actions';
 import type { RootParams } from '../navigation/types';
 import { selectAlarms, selectPinnedMarket } from '../store/selectors';
 import { createAlarm, deleteAlarm, saveAlarm } from '../store/userData/edits';
@@ -47,10 +47,15 @@ export function useAlarmEditor({
 
   usePreventRemove(
     JSON.stringify(draft) !== JSON.stringify(initialDraft),
-    ({ data: { action } }) =>
-      isFinishedRef.current
-        ? navigation.dispatch(action)
-        : setBlockedAction(action),
+    ({ data: { action } }) => {
+      if (isFinishedRef.current) {
+        navigation.dispatch(action);
+        return;
+      }
+      setBlockedAction(action);
+      // A notification can have opened another screen above the question.
+      navigation.dispatch(getScreenAction('AlarmEditor', { alarmId, preset }));
+    },
   );
 
   /** Ignores a second press during the closing transition. */

@@ -21,6 +21,14 @@ export function toNameKey(name: string): string {
     .replace(/[^a-z0-9]+(.?)/g, (_, letter: string) => letter.toUpperCase());
 }
 
+function toZoneCity(timeZone: string): string {
+  // IANA inverts the sign of these zones: Etc/GMT+5 is five hours behind UTC.
+  if (/^Etc\/GMT[+-]/.test(timeZone)) {
+    return timeZone.replace('Etc/GMT+', 'UTC−').replace('Etc/GMT-', 'UTC+');
+  }
+  return getCanonicalTimeZone(timeZone).replace(/.*\//, '').replace(/_/g, ' ');
+}
+
 export function createNameTranslator(t: TFunction): NameTranslator {
   function translateName(group: string, name: string): string {
     // The name is a value, not a template, so it bypasses `defaultValue`.
@@ -31,10 +39,6 @@ export function createNameTranslator(t: TFunction): NameTranslator {
     getCountryName: exchange => translateName('countries', exchange.country),
     getExchangeName: exchange => translateName('exchanges', exchange.name),
     getHolidayName: name => translateName('holidays', name),
-    getZoneName: timeZone =>
-      translateName(
-        'cities',
-        getCanonicalTimeZone(timeZone).replace(/.*\//, '').replace(/_/g, ' '),
-      ),
+    getZoneName: timeZone => translateName('cities', toZoneCity(timeZone)),
   };
 }

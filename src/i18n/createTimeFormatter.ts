@@ -95,7 +95,8 @@ export function createTimeFormatter(
 
   function formatMinuteOfDay(minuteOfDay: number): string {
     return getOrCreate(timeTexts, minuteOfDay, () =>
-      timeFormat.format(minuteOfDay * MINUTE_MS),
+      // A no-break space keeps "PM" with its time.
+      timeFormat.format(minuteOfDay * MINUTE_MS).replace(' ', '\u00a0'),
     );
   }
 

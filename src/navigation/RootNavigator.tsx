@@ -56,7 +56,11 @@ export function RootNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="MarketDetail" component={MarketDetailScreen} />
+        <Stack.Screen
+          name="MarketDetail"
+          component={MarketDetailScreen}
+          getId={({ params }) => params.exchangeId}
+        />
         {/* Pushed, not presented: iOS cannot dismiss a modal and its sheet at once. */}
         <Stack.Group
           screenOptions={{
@@ -65,7 +69,13 @@ export function RootNavigator(): ReactElement {
             gestureEnabled: false,
           }}
         >
-          <Stack.Screen name="AlarmEditor" component={AlarmEditorScreen} />
+          <Stack.Screen
+            name="AlarmEditor"
+            component={AlarmEditorScreen}
+            getId={({ params }) =>
+              params.alarmId ?? `new:${params.preset?.exchangeId}`
+            }
+          />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
         <Stack.Screen name="SignIn" component={SignInScreen} />

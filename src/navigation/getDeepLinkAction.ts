@@ -24,6 +24,7 @@ export function getDeepLinkAction(
         : getTabAction('Alarms');
     case 'trading-day':
       return getTabAction('TradingDay', {
+        showsNow: true,
         sheet: argument.toLowerCase() === 'overlaps' ? 'overlaps' : undefined,
       });
     case 'calendar':

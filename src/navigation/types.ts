@@ -9,7 +9,8 @@ export type DetailSheetId = 'futures' | 'overlaps' | 'funding';
 export type TabParams = {
   Markets: { openNow?: boolean } | undefined;
   Alarms: undefined;
-  TradingDay: { sheet?: DetailSheetId } | undefined;
+  /** `showsNow` returns a screen that is already mounted to the present time. */
+  TradingDay: { sheet?: DetailSheetId; showsNow?: boolean } | undefined;
   /** `entryKey` is the key of the holiday or rate decision to reveal. */
   Calendar: { entryKey?: string } | undefined;
   Settings: undefined;

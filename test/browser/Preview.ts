@@ -36,9 +36,21 @@ export class Preview {
       ...parameters,
     });
     await this.page.goto(`/?${query}`);
-    await this.page.waitForFunction(tier => {
- const { notifications, entitlement } = window.preview.store.getState();
- return notifications.permissions && entitlement.tier === tier; }, query.get('tier') ?? 'free');
+    await this.page.waitForFunction(
+      tier => {
+        const { notifications, entitlement } = window.preview.store.getState();
+        return notifications.permissions && entitlement.tier === tier;
+      },
+      query.get('tier') ?? 'free',
+    );
+  }
+
+  /** Opens a deep link in the running app, as a tap on a widget would. */
+  followLink(path) {
+    return this.page.evaluate(
+      url => window.preview.fakes.links.openUrl(url),
+      `bellhour://${path}`,
+    );
   }
 
   /** The last match, because a sheet comes after the screen that it covers. */

@@ -32,3 +32,18 @@ test('choosing a sound loads its file', async ({ preview, page }) => {
 
   expect((await response).ok()).toBe(true);
 });
+
+test('swiping a second row closes the first', async ({ preview, page }) => {
+  await preview.open('alarms');
+  await preview.addAlarms({}, { exchangeId: 'XLON' });
+  await preview.swipeAlarm(/NYSE/);
+
+  await preview.swipeAlarm(/LSE/);
+
+  await expect(preview.getControl('button', /NYSE/)).toBeInViewport({
+    ratio: 0.99,
+  });
+  await expect(
+    page.getByRole('button', { name: 'Delete', exact: true }),
+  ).toHaveCount(1);
+});

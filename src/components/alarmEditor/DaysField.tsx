@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toggleDraftDay } from '../../domain/alarms/alarmDraft';
 import { WEEKDAYS } from '../../domain/time/calendarDate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -15,6 +16,8 @@ export function DaysField({
   onChange,
 }: AlarmFieldProps): ReactElement {
   const { t, formatWeekday, getCityName } = useLocalizer();
+  const error = draft.days.length === 0 ? t('editor.noDays') : undefined;
+  useAnnouncement(error);
   return (
     <>
       <SectionHeader
@@ -38,9 +41,9 @@ export function DaysField({
           />
         ))}
       </View>
-      {draft.days.length === 0 && (
+      {error !== undefined && (
         <AppText role="alert" variant="captionMedium" color="danger">
-          {t('editor.noDays')}
+          {error}
         </AppText>
       )}
     </>

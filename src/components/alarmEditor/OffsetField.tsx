@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_OFFSET_MIN } from '../../domain/alarms/alarmDraft';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -21,6 +22,7 @@ export function OffsetField({
 }: AlarmFieldProps): ReactElement {
   const { t } = useLocalizer();
   const { offsetMin } = draft;
+  useChangeAnnouncement(describeOffset(offsetMin));
 
   function setOffset(minutes: number): void {
     onChange({
@@ -51,7 +53,7 @@ export function OffsetField({
             variant="emphasis"
             align="center"
             isTabular
-            aria-live="polite"
+
             style={styles.value}
           >
             {describeOffset(offsetMin)}

@@ -42,7 +42,13 @@ export function AlarmCard({
     state === 'active'
       ? formatRelativeDay(nextFireAtMs ?? nowMs, nowMs)
       : t(INACTIVE_STATE_KEYS[state]);
-  const description = `${describeAlarm(localizer, alarm, market)} · ${describeAlarmDays(localizer, alarm.days)}`;
+  // Separate texts, so that a line breaks before the days and not inside them.
+  const descriptionParts = [
+    `${describeAlarm(localizer, alarm, market)} · `,
+    describeAlarmDays(localizer, alarm.days),
+  ];
+  const description = descriptionParts.join('');
+  const textColor = state === 'active' ? 'textPrimary' : 'textSecondary';
 
   function openEditor(): void {
     navigation.navigate('AlarmEditor', { alarmId: alarm.id });
@@ -71,7 +77,7 @@ export function AlarmCard({
           {time !== undefined && (
             <AppText
               variant="figure"
-              color={state === 'active' ? 'textPrimary' : 'textSecondary'}
+              color={textColor}
               isTabular
               maxFontSizeMultiplier={1.5}
             >
@@ -91,13 +97,13 @@ export function AlarmCard({
         </View>
         <View style={styles.descriptionLine}>
           <Flag country={market?.exchange.country} size={18} />
-          <AppText
-            variant="captionMedium"
-            color={state === 'active' ? 'textPrimary' : 'textSecondary'}
-            style={styles.description}
-          >
-            {description}
-          </AppText>
+          <View style={styles.description}>
+            {descriptionParts.map(part => (
+              <AppText key={part} variant="captionMedium" color={textColor}>
+                {part}
+              </AppText>
+            ))}
+          </View>
         </View>
       </Touchable>
       <Touchable
@@ -132,7 +138,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  description: { flex: 1 },
+  description: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   toggle: {
     justifyContent: 'center',
     paddingLeft: spacing.sm,

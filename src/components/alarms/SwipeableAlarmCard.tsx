@@ -1,6 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useEffect, useRef, type ReactElement } from 'react';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { AlarmSummary } from '../../domain/alarms/summarizeAlarms';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -12,13 +14,28 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { AlarmCard } from './AlarmCard';
 
-type Props = { summary: AlarmSummary; nowMs: number };
+type Props = {
+  summary: AlarmSummary;
+  nowMs: number;
+  isSwiped: boolean;
+  onSwipeChange(isSwiped: boolean): void;
+};
 
-export function SwipeableAlarmCard({ summary, nowMs }: Props): ReactElement {
+export function SwipeableAlarmCard({
+  summary,
+  nowMs,
+  isSwiped,
+  onSwipeChange,
+}: Props): ReactElement {
   const { t } = useLocalizer();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const [isSwiped, setIsSwiped] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    const swipeable = swipeableRef.current;
+    return isSwiped ? () => swipeable?.close() : undefined;
+  }, [isSwiped]);
 
   // Hidden from screen readers while covered; they have the card's own action.
   const renderDeleteButton = (): ReactElement => (
@@ -26,7 +43,10 @@ export function SwipeableAlarmCard({ summary, nowMs }: Props): ReactElement {
       label={t('alarms.delete')}
       aria-hidden={!isSwiped}
       tabIndex={isSwiped ? 0 : -1}
-      onPress={() => dispatch(deleteAlarm(summary.alarm))}
+      onPress={() => {
+        onSwipeChange(false);
+        dispatch(deleteAlarm(summary.alarm));
+      }}
       style={styles.deleteButton}
     >
       <Icon icon={Trash} color="background" />
@@ -38,10 +58,11 @@ export function SwipeableAlarmCard({ summary, nowMs }: Props): ReactElement {
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipeChange(true)}
+      onSwipeableWillClose={() => onSwipeChange(false)}
       containerStyle={styles.container}
     >
       <AlarmCard summary={summary} nowMs={nowMs} ignoresPresses={isSwiped} />

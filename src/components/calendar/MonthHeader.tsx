@@ -9,6 +9,7 @@ import {
   type CalendarMonth,
 } from '../../domain/calendar/calendarMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { selectSchedule } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
@@ -20,6 +21,8 @@ type Props = { month: CalendarMonth; onChange(month: CalendarMonth): void };
 export function MonthHeader({ month, onChange }: Props): ReactElement {
   const { t, formatDate } = useLocalizer();
   const schedule = useAppSelector(selectSchedule);
+  const title = formatDate(getFirstDate(month), 'monthYear');
+  useChangeAnnouncement(title);
   return (
     <View style={styles.header}>
       <IconButton
@@ -31,12 +34,12 @@ export function MonthHeader({ month, onChange }: Props): ReactElement {
       />
       <AppText
         role="heading"
-        aria-live="polite"
+
         variant="heading"
         align="center"
         style={styles.title}
       >
-        {formatDate(getFirstDate(month), 'monthYear')}
+        {title}
       </AppText>
       <IconButton
         icon={ChevronRight}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { applyOpacity, type ColorName } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeContext';
 import { layout, radius, spacing } from '../../theme/tokens';
@@ -32,6 +33,7 @@ const TONE_COLORS: Record<Tone, ColorName> = {
 
 export function Banner({ tone, icon, message, action }: Props): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const color = TONE_COLORS[tone];
   return (
     // The solid layer keeps the contrast independent of the gradient behind it.
@@ -53,7 +55,7 @@ export function Banner({ tone, icon, message, action }: Props): ReactElement {
           {message}
         </AppText>
         {action && (
-          <View style={styles.action}>
+          <View style={isCompact ? styles.actionBelow : styles.action}>
             <TextButton {...action} color={color} />
           </View>
         )}
@@ -66,8 +68,10 @@ const styles = StyleSheet.create({
   base: { borderRadius: radius.card },
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    alignContent: 'center',
+    columnGap: 10,
     minHeight: layout.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,
@@ -75,4 +79,9 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: 10, fontSize: 13 },
   action: { maxWidth: '38%' },
+  actionBelow: {
+    width: '100%',
+    alignItems: 'flex-end',
+    marginTop: -spacing.md,
+  },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -10,6 +11,7 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSheetPresented } from '../../hooks/useIsSheetPresented';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { createStylesHook } from '../../theme/ThemeContext';
@@ -43,10 +45,12 @@ export function BottomSheet({
   const { t } = useLocalizer();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { sheetStyle, dragHandlers } = useSheetMotion(isVisible, onClose);
+  // Hidden with its screen, or it would cover the one that a notification opens.
+  const isPresented = useIsSheetPresented(useIsFocused() && isVisible);
+  const { sheetStyle, dragHandlers } = useSheetMotion(isPresented, onClose);
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       aria-label={title}
       transparent
       animationType="fade"

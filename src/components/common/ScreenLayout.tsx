@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/ThemeContext';
@@ -13,6 +13,7 @@ type Props = {
   footer?: ReactNode;
   /** For a child that scrolls and pads itself, such as a list. */
   hasOwnScroll?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -21,6 +22,7 @@ export function ScreenLayout({
   header,
   footer,
   hasOwnScroll,
+  scrollViewRef,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -47,6 +49,7 @@ export function ScreenLayout({
             children
           ) : (
             <ScrollView
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               contentContainerStyle={styles.content}

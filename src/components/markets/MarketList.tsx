@@ -4,7 +4,7 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   buildMarketSections,
@@ -13,6 +13,7 @@ import {
 import type { ExchangeMarket } from '../../domain/schedule/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
+import type { MarketFilter } from '../../hooks/useMarketFilter';
 import { useOpenCount } from '../../hooks/useOpenCount';
 import { selectFavoriteMarkets } from '../../store/selectors';
 import { createStylesHook } from '../../theme/ThemeContext';
@@ -23,6 +24,8 @@ import { ExchangeRow } from './ExchangeRow';
 
 type Props = {
   markets: ExchangeMarket[];
+  /** A new filter scrolls to the top; a market that opens or closes does not. */
+  filter: MarketFilter;
   header?: ReactElement;
   emptyState: ReactElement;
 };
@@ -74,12 +77,16 @@ function renderItem({
 
 export function MarketList({
   markets,
+  filter,
   header,
   emptyState,
 }: Props): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
   const favorites = useAppSelector(selectFavoriteMarkets);
   const items = useMemo(
     () =>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import type { DetailSheetId } from '../../navigation/types';
@@ -17,14 +16,12 @@ const SHEETS = [
 
 export function DetailSheets({ openSheetId, onClose }: Props): ReactElement {
   const { t } = useLocalizer();
-  // A modal would otherwise cover the screen that a notification opens.
-  const isFocused = useIsFocused();
   return (
     <>
       {SHEETS.map(({ id, Details }) => (
         <BottomSheet
           key={id}
-          isVisible={isFocused && id === openSheetId}
+          isVisible={id === openSheetId}
           title={t(`${id}.title`)}
           onClose={onClose}
         >

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { NavigationHeader } from '../common/NavigationHeader';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { PaywallHeading } from './PaywallHeading';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 type Props = {
   icon: LucideIcon;

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { Banner } from '../common/Banner';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PurchaseStatus } from './usePurchase';
 
 type Props = { status: PurchaseStatus };

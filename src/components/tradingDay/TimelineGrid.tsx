@@ -130,7 +130,7 @@ export function TimelineGrid({
             horizontal
             style={{ height: metrics.height }}
             data={lanes}
-            extraData={metrics}
+
             keyExtractor={({ key }) => key}
             getItemType={({ lane }) => lane.kind}
             renderItem={({ item }) => <Lane layout={item} metrics={metrics} />}

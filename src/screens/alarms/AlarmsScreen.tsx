@@ -12,11 +12,13 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NotificationBanner } from '../../components/notifications/NotificationBanner';
 import { useAlarmSummaries } from '../../hooks/useAlarmSummaries';
 import { useCurrentMinuteMs } from '../../hooks/useClock';
+import { useSwipedAlarm } from '../../hooks/useSwipedAlarm';
 import { spacing } from '../../theme/tokens';
 
 export function AlarmsScreen(): ReactElement {
   const nowMs = useCurrentMinuteMs();
   const summaries = useAlarmSummaries(nowMs);
+  const { swipedAlarmId, setSwiped } = useSwipedAlarm();
   const header = <AlarmsHeader summaries={summaries} nowMs={nowMs} />;
 
   if (summaries.length === 0) {
@@ -49,6 +51,8 @@ export function AlarmsScreen(): ReactElement {
             <SwipeableAlarmCard
               key={item.alarm.id}
               summary={item}
+              isSwiped={item.alarm.id === swipedAlarmId}
+              onSwipeChange={isSwiped => setSwiped(item.alarm.id, isSwiped)}
               nowMs={nowMs}
             />
           )}

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { CalendarFilterChips } from '../../components/calendar/CalendarFilterChips';
 import { MonthEntries } from '../../components/calendar/MonthEntries';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
@@ -38,6 +38,17 @@ export function CalendarScreen({ navigation, route }: Props): ReactElement {
     }
   }, [entryKey, navigation]);
 
+  // The revealed entry is listed below the grid, which can fill a small screen.
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (view.highlightedKey) {
+      const frame = requestAnimationFrame(() =>
+        scrollViewRef.current?.scrollToEnd(),
+      );
+      return () => cancelAnimationFrame(frame);
+    }
+  }, [view.highlightedKey]);
+
   const todayButton = view.month !== getMonthOfDate(today) && (
     <Button
       variant="secondary"
@@ -48,6 +59,7 @@ export function CalendarScreen({ navigation, route }: Props): ReactElement {
   );
   return (
     <ScreenLayout
+      scrollViewRef={scrollViewRef}
       header={
         <>
           <ScreenHeader

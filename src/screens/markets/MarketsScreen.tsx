@@ -45,6 +45,7 @@ export function MarketsScreen({ route, navigation }: Props): ReactElement {
       </View>
       <MarketList
         markets={markets}
+        filter={filter}
         header={isFiltering ? undefined : overview}
         emptyState={
           <NoMarketsState

@@ -1,6 +1,6 @@
 import { FakeMenuBarHost, signIn } from '../../test/FakeMenuBarHost';
 import { builtInBundle } from '../domain/schedule/builtInBundle';
-import { HOUR_MS, MINUTE_MS } from '../domain/time/units';
+import { DAY_MS, MINUTE_MS } from '../domain/time/units';
 import { createMenuBar } from './createMenuBar';
 
 let host;
@@ -39,14 +39,23 @@ describe('the schedule', () => {
     expect(host.snapshot.markets).toHaveLength(18);
   });
 
-  test('is not rebuilt or fetched a minute later', async () => {
+  test('is not rebuilt a minute later', async () => {
+    const menuBar = await launchMenuBar();
+
+    host.device.nowMs += MINUTE_MS;
+    await menuBar.refresh();
+
+    expect(host.snapshotCount).toBe(1);
+  });
+
+  test('is not fetched a minute later', async () => {
     host.responses['/bundle'] = { status: 204 };
     const menuBar = await launchMenuBar();
 
     host.device.nowMs += MINUTE_MS;
     await menuBar.refresh();
 
-    expect([host.snapshotCount, host.requests.length]).toEqual([1, 1]);
+    expect(host.requests).toHaveLength(1);
   });
 
   test('is fetched a minute later when no response arrived', async () => {
@@ -71,13 +80,23 @@ describe('the schedule', () => {
     expect(host.snapshot.expiresAt).toBe(Date.parse(expiresAt) / 1000);
   });
 
-  test('is rebuilt and fetched on the next day', async () => {
+  test('is rebuilt on the next day', async () => {
     const menuBar = await launchMenuBar();
 
-    host.device.nowMs += 24 * HOUR_MS;
+    host.device.nowMs += DAY_MS;
     await menuBar.refresh();
 
-    expect([host.snapshotCount, host.requests.length]).toEqual([2, 2]);
+    expect(host.snapshotCount).toBe(2);
+  });
+
+  test('is fetched on the next day', async () => {
+    host.responses['/bundle'] = { status: 204 };
+    const menuBar = await launchMenuBar();
+
+    host.device.nowMs += DAY_MS;
+    await menuBar.refresh();
+
+    expect(host.requests).toHaveLength(2);
   });
 
   test('comes from a newer bundle, also offline after a restart', async () => {

@@ -79,9 +79,14 @@ test('an alert is switched on although the prompt is declined', async () => {
   expect(screen.getByRole('switch', { name: /^Rate decisions/ })).toBeChecked();
 });
 
-test('denied permission shows a banner only while an alert is on', async () => {
+test('denied permission shows no banner while every alert is off', async () => {
   await openSettings({ permission: 'denied' });
+
   expect(screen.queryByText(DENIED_MESSAGE)).toBeNull();
+});
+
+test('denied permission shows a banner while an alert is on', async () => {
+  await openSettings({ permission: 'denied' });
 
   await press('switch', /^Clock changes/);
   await press('button', 'Not now');

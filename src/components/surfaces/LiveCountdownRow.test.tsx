@@ -62,16 +62,23 @@ test('a denied permission leads to the settings', async () => {
   expect(services.notifications.openedSettingsPages).toEqual(['notifications']);
 });
 
-test('a refusal by the system is explained, and leaves the switch off', async () => {
-  const { services } = await openNyse();
-  services.liveCountdown.needsNotificationPermission = false;
-  services.liveCountdown.shouldRefuse = true;
+describe('a refusal by the system', () => {
+  beforeEach(async () => {
+    const { services } = await openNyse();
+    services.liveCountdown.needsNotificationPermission = false;
+    services.liveCountdown.shouldRefuse = true;
+    await press('switch', SWITCH_NAME);
+  });
 
-  await press('switch', SWITCH_NAME);
-  expect(screen.getByText(/^Turn on Live Activities/)).toBeOnTheScreen();
-  await press('button', 'Not now');
+  test('is explained', () => {
+    expect(screen.getByText(/^Turn on Live Activities/)).toBeOnTheScreen();
+  });
 
-  expect(getSwitch()).not.toBeChecked();
+  test('leaves the switch off', async () => {
+    await press('button', 'Not now');
+
+    expect(getSwitch()).not.toBeChecked();
+  });
 });
 
 test('the row names the market whose countdown it would replace', async () => {

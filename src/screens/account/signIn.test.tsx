@@ -39,12 +39,19 @@ beforeEach(() => {
   phone = network.addDevice();
 });
 
-test('an untidy address and a pasted code sign in and sync', async () => {
+test('an address with capitals and spaces signs in and syncs', async () => {
   await requestCode(' Trader@Example.COM ');
+
+  await enterCode();
+
+  expect(screen.getByText('Synced 15:00')).toBeOnTheScreen();
+});
+
+test('a code pasted with a space closes the sign-in', async () => {
+  await requestCode();
 
   await enterCode(network.server.codesByEmail.get(EMAIL).replace(/.../, '$& '));
 
-  expect(screen.getByText('Synced 15:00')).toBeOnTheScreen();
   expect(screen.queryByText('Enter your code')).toBeNull();
 });
 
@@ -92,12 +99,19 @@ test('an earlier code can be entered while rate limited', async () => {
   expect(screen.getByText('Enter your code')).toBeOnTheScreen();
 });
 
-test('a wrong code is explained and cleared', async () => {
+test('a wrong code is explained', async () => {
   await requestCode();
 
   await enterCode('000000');
 
   expect(screen.getByText(/wrong or has expired/)).toBeOnTheScreen();
+});
+
+test('a wrong code is cleared', async () => {
+  await requestCode();
+
+  await enterCode('000000');
+
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 
@@ -157,10 +171,15 @@ describe('with alarms from another account', () => {
     expect(getAlarms(phone)).toEqual([]);
   });
 
-  test('cancelling revokes the new token and stays signed out', async () => {
+  test('cancelling revokes the new token', async () => {
     await press('button', 'Cancel');
 
     expect(network.server.accountsByToken.size).toBe(0);
+  });
+
+  test('cancelling leaves the user signed out', async () => {
+    await press('button', 'Cancel');
+
     expect(
       screen.getByRole('button', { name: /Sign in to sync/ }),
     ).toBeOnTheScreen();

@@ -27,12 +27,19 @@ describe('appearance', () => {
     });
   });
 
-  test('a locked theme opens the paywall and is not stored', async () => {
-    const { store } = await openSettings();
+  test('a locked theme opens the paywall', async () => {
+    await openSettings();
 
     await press('radio', 'Forest, needs Pro');
 
     expect(screen.getByText('That theme comes with Pro.')).toBeVisible();
+  });
+
+  test('a locked theme is not stored', async () => {
+    const { store } = await openSettings();
+
+    await press('radio', 'Forest, needs Pro');
+
     expect(store.getState().userData.settings).toEqual({});
   });
 

@@ -138,13 +138,21 @@ describe('the live countdown', () => {
     expect(services.liveCountdown.countdowns).toEqual([]);
   });
 
-  test('ends, and turns off, when Pro expires', async () => {
+  test('ends when Pro expires', async () => {
     const { services, store } = await launchWithCountdown();
 
     store.dispatch(entitlementReceived(FREE_ENTITLEMENT));
     await waitForSurfaces(store);
 
     expect(services.liveCountdown.countdowns).toEqual([]);
+  });
+
+  test('turns off when Pro expires', async () => {
+    const { store } = await launchWithCountdown();
+
+    store.dispatch(entitlementReceived(FREE_ENTITLEMENT));
+    await waitForSurfaces(store);
+
     expect(store.getState().preferences.liveCountdownExchangeId).toBeNull();
   });
 

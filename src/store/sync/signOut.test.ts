@@ -81,10 +81,15 @@ describe('signing out', () => {
 });
 
 describe('deleting the account', () => {
-  test('erases it on the server and ends the session', async () => {
+  test('erases it on the server', async () => {
     await phone.store.dispatch(deleteAccount());
 
     expect(network.server.accountsByEmail.size).toBe(0);
+  });
+
+  test('ends the session', async () => {
+    await phone.store.dispatch(deleteAccount());
+
     expect(getSession()).toBeNull();
   });
 
@@ -108,10 +113,15 @@ describe('deleting the account', () => {
 describe('a 401', () => {
   beforeEach(() => network.server.accountsByToken.clear());
 
-  test('expires the session and clears the token', async () => {
+  test('expires the session', async () => {
     await syncDevices(phone);
 
     expect(getSession().isExpired).toBe(true);
+  });
+
+  test('clears the token', async () => {
+    await syncDevices(phone);
+
     expect(phone.services.tokenStore.token).toBeUndefined();
   });
 

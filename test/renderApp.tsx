@@ -24,6 +24,11 @@ export async function press(role, name) {
   await flushEffects();
 }
 
+/** On iOS, a sheet opens only once the previous one has finished closing. */
+export async function waitForSheetDismissal() {
+  await flushEffects(500);
+}
+
 export async function openLink({ services }, url) {
   act(() => services.links.openUrl(url));
   await flushEffects();

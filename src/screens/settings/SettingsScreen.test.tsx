@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StatusBar } from 'react-native';
 import { createTestDevice } from '../../../test/createTestDevice';
-import { press, renderApp } from '../../../test/renderApp';
+import {
+  press,
+  renderApp,
+  waitForSheetDismissal,
+} from '../../../test/renderApp';
 import { builtInBundle } from '../../domain/schedule/builtInBundle';
 import { selectLocalizer } from '../../store/selectors';
 
@@ -91,6 +95,7 @@ describe('language', () => {
     const { store } = await openSettings();
     await press('button', 'Language, English');
     fireEvent.press(screen.getByLabelText('English'));
+    await waitForSheetDismissal();
 
     await press('button', 'Language, English');
     await press('radio', 'Device language, English');

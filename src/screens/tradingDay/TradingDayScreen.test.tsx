@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { addAlarm, createTestDevice } from '../../../test/createTestDevice';
 import { createDraft } from '../../../test/fixtures';
-import { advanceTo, openLink, press, renderApp } from '../../../test/renderApp';
+import {
+  advanceTo,
+  openLink,
+  press,
+  renderApp,
+  waitForSheetDismissal,
+} from '../../../test/renderApp';
 
 function openTradingDay(options = {}, alarmDrafts = []) {
   const device = createTestDevice({ now: '2027-01-27T14:47:00Z', ...options });
@@ -187,6 +193,7 @@ describe('sources', () => {
     const device = await openTradingDay();
     await openLink(device, 'bellhour://trading-day/overlaps');
     await press('button', 'Close');
+    await waitForSheetDismissal();
 
     await openLink(device, 'bellhour://trading-day/overlaps');
 

@@ -241,7 +241,7 @@ describe('holiday reminders', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['Pacific/Kiritimati', 'holiday:XNYS:2027-01-18', '2027-01-18T04:00'],
     ['Pacific/Pago_Pago', 'holiday:XASX:2027-01-26', '2027-01-25T05:00'],
     ['Europe/Paris', 'holiday:XTKS:2027-02-11', '2027-02-10T17:00'],

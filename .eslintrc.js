@@ -69,6 +69,7 @@ module.exports = {
   ignorePatterns: ['server/', 'build/', 'src/api/generated/'],
   rules: { 'react/react-in-jsx-scope': 'off' },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['*.test.*', 'test/**'],

@@ -36,7 +36,7 @@ describe('deep links', () => {
   ])('%s selects the %s tab', async (url, tab) => {
     await renderApp(createTestDevice(), url);
 
-    expect(screen.getByRole('tab', { name: tab })).toBeSelected();
+    expect(screen.getByRole('button', { name: tab })).toBeSelected();
   });
 
   test.each([
@@ -49,7 +49,7 @@ describe('deep links', () => {
 
     await openLink(device, url);
 
-    expect(screen.getByRole('tab', { name: 'Markets' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Markets' })).toBeSelected();
   });
 
   test('an exchange id is read in any case', async () => {
@@ -63,7 +63,7 @@ describe('deep links', () => {
 
     await press('button', 'Back');
 
-    expect(screen.getByRole('tab', { name: 'Markets' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Markets' })).toBeSelected();
   });
 
   test('openNow=true turns the filter on', async () => {

@@ -1,8 +1,5 @@
 import { useMemo, useState } from 'react';
-import {
-  filterOpenMarkets,
-  type Region,
-} from '../domain/markets/marketSections';
+import { filterOpenMarkets, type Region } from '../domain/markets/marketGroups';
 import type { ExchangeMarket } from '../domain/schedule/types';
 import { useClockValue } from './useClock';
 import { useMarketSearch } from './useMarketSearch';
@@ -46,7 +43,10 @@ export function useMarketFilter(): MarketFilterState {
       .join(),
   );
   const markets = useMemo(
-    () => candidates.filter(market => visibleIds.includes(market.exchange.id)),
+    () =>
+      candidates.filter(market =>
+        visibleIds.split(',').includes(market.exchange.id),
+      ),
     [candidates, visibleIds],
   );
 

@@ -1,4 +1,4 @@
-import { filterOpenMarkets } from '../domain/markets/marketSections';
+import { filterOpenMarkets } from '../domain/markets/marketGroups';
 import type { ExchangeMarket } from '../domain/schedule/types';
 import { useClockValue } from './useClock';
 

@@ -18,6 +18,7 @@ function padTwoDigits(value: number): string {
 export function createDurationFormatter(t: TFunction): DurationFormatter {
   // Cached so that a tick over a weekend does not call i18next.
   const dayTexts = new Map<number, string>();
+  const longDurationTexts = new Map<number, string>();
 
   function formatDaysAndHours(hourCount: number): string {
     return getOrCreate(dayTexts, hourCount, () =>
@@ -51,9 +52,11 @@ export function createDurationFormatter(t: TFunction): DurationFormatter {
     },
 
     formatLongDuration(minuteCount) {
-      return minuteCount % 60 === 0
-        ? t('time.hours', { count: minuteCount / 60 })
-        : t('time.minutes', { count: minuteCount });
+      return getOrCreate(longDurationTexts, minuteCount, () =>
+        minuteCount % 60 === 0
+          ? t('time.hours', { count: minuteCount / 60 })
+          : t('time.minutes', { count: minuteCount }),
+      );
     },
   };
 }

@@ -27,3 +27,16 @@ describe('getZoneName', () => {
     expect(getZoneName(timeZone)).toBe(expected);
   });
 });
+
+test('a name with a typographic apostrophe is translated', () => {
+  expect(
+    createTestLocalizer({ language: 'de' }).getHolidayName('New Year’s Day'),
+  ).toBe('Neujahr');
+});
+
+test.each([
+  ['Etc/GMT+5', 'UTC−5'],
+  ['Etc/GMT-9', 'UTC+9'],
+])('%s is named %s', (timeZone, expectedName) => {
+  expect(createTestLocalizer().getZoneName(timeZone)).toBe(expectedName);
+});

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Exchange } from '../api/types';
+import { getOrCreate } from '../domain/getOrCreate';
 import { getCanonicalTimeZone } from '../domain/settings/settings';
 
 /** Translates the bundle's English names. An unknown name stays in English. */
@@ -17,7 +18,7 @@ export function toNameKey(name: string): string {
   return name
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f']/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/[^a-z0-9]+(.?)/g, (_, letter: string) => letter.toUpperCase());
 }
 
@@ -30,9 +31,15 @@ function toZoneCity(timeZone: string): string {
 }
 
 export function createNameTranslator(t: TFunction): NameTranslator {
+  const translations = new Map<string, string>();
+
   function translateName(group: string, name: string): string {
     // The name is a value, not a template, so it bypasses `defaultValue`.
-    return t(`${group}.${toNameKey(name)}`, { defaultValue: '' }) || name;
+    return getOrCreate(
+      translations,
+      `${group}.${name}`,
+      () => t(`${group}.${toNameKey(name)}`, { defaultValue: '' }) || name,
+    );
   }
   return {
     getCityName: city => translateName('cities', city),

@@ -26,6 +26,9 @@ const TABS: Record<keyof TabParams, { icon: LucideIcon; labelKey: ParseKeys }> =
     Settings: { icon: Settings, labelKey: 'tabs.settings' },
   };
 
+/** The role `tab` gives VoiceOver no trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Tabs share the width by the length of their labels, so long ones fit. */
 export function TabBar({
   state,
@@ -34,8 +37,9 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement | null {
   const { t } = useLocalizer();
   const styles = useStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
   // On Android the bar would ride up on the keyboard; on iOS it is covered.
-  if (useIsKeyboardVisible() && Platform.OS === 'android') {
+  if (isKeyboardVisible && Platform.OS === 'android') {
     return null;
   }
   return (
@@ -61,7 +65,7 @@ export function TabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               label={t(labelKey)}
               aria-selected={isSelected}
               onPress={selectTab}

@@ -31,7 +31,7 @@ export type Theme = {
 const SHARED_COLORS = { scrim: '#000000A6', toggleThumb: '#FFFFFF' };
 
 /** The opacity of a color behind text of that color, as in chips and banners. */
-export const TINT_OPACITY = 0.14;
+const TINT_OPACITY = 0.14;
 
 function createThemes(scheme: ColorScheme): Theme[] {
   return palettes.themes.map(palette => ({

@@ -6,13 +6,18 @@ function normalizeInput(text: string): string {
   return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 }
 
+const EMAIL_MESSAGE =
+  'Expected an ASCII e-mail address such as name@example.com';
+
 const emailSchema = z
   .string()
   .max(320)
   .transform(text => normalizeInput(text).trim().toLowerCase())
   .pipe(
     z
-      .email('Expected an ASCII e-mail address such as name@example.com')
+      // zod's default pattern refuses valid characters such as & and =.
+      .email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE })
+      .regex(/@.+\./, EMAIL_MESSAGE)
       .max(254),
   )
   .describe('Case, character width and surrounding spaces are ignored.');

@@ -85,9 +85,17 @@ test.for([
   expect(response.status).toBe(200);
 });
 
+test.for(['r&d@example.com', 'trader@example.xn--p1ai'])(
+  'sends a code to %s',
+  async (email, { client }) => {
+    expect((await client.requestCode(email)).status).toBe(204);
+  },
+);
+
 test.for([
   '',
   'trader',
+  'trader@example',
   'trader\0@example.com',
   'trader@example.com, other@example.com',
   'trader@example.com\r\nBcc: other@example.com',

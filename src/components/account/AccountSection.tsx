@@ -9,7 +9,7 @@ import { signOut } from '../../store/sync/signOut';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { SessionExpiredBanner } from './SessionExpiredBanner';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -24,7 +24,9 @@ function SignInRow(): ReactElement {
       title={t('signIn.emailTitle')}
       subtitle={t('account.signInHint')}
       trailing={
-        isPro ? undefined : <Tag label={t('common.pro')} color="accent" />
+        isPro ? undefined : (
+          <TintedLabel label={t('common.pro')} color="accent" />
+        )
       }
       onPress={() =>
         isPro

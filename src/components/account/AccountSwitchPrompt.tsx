@@ -6,7 +6,7 @@ import { PromptSheet } from '../common/PromptSheet';
 import { RadioRow } from '../common/RadioRow';
 import { RowGroup } from '../common/RowGroup';
 import { RequestError } from './RequestError';
-import { useAccountRequest } from './useAccountRequest';
+import { useAccountRequest } from '../../hooks/useAccountRequest';
 
 const POLICIES: LocalDataPolicy[] = ['merge', 'replace'];
 

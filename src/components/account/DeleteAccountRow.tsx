@@ -6,7 +6,7 @@ import { deleteAccount } from '../../store/sync/signOut';
 import { ListRow } from '../common/ListRow';
 import { PromptSheet } from '../common/PromptSheet';
 import { RequestError } from './RequestError';
-import { useAccountRequest } from './useAccountRequest';
+import { useAccountRequest } from '../../hooks/useAccountRequest';
 
 type Props = { email: string };
 

@@ -20,9 +20,9 @@ import { syncNow } from '../../store/sync/syncNow';
 import type { ColorName } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeContext';
 import { IconBadge } from '../common/IconBadge';
-import { IconButton } from '../common/IconButton';
+import { RoundButton } from '../common/RoundButton';
 import { ListRow } from '../common/ListRow';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 
 const BADGES: Record<SyncStatus, { icon: LucideIcon; color: ColorName }> = {
   syncing: { icon: Cloud, color: 'accent' },
@@ -60,7 +60,7 @@ export function SyncStatusRow({ email }: Props): ReactElement {
     return (
       <ListRow
         {...rowProps}
-        trailing={<Tag label={t('common.pro')} color="accent" />}
+        trailing={<TintedLabel label={t('common.pro')} color="accent" />}
         onPress={() => navigation.navigate('Paywall', { reason: 'sync' })}
       />
     );
@@ -73,7 +73,7 @@ export function SyncStatusRow({ email }: Props): ReactElement {
         style={styles.spinner}
       />
     ) : (
-      <IconButton
+      <RoundButton
         icon={RefreshCw}
         label={t('account.syncNow')}
         onPress={() => dispatch(syncNow())}

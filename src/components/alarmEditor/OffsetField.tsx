@@ -9,7 +9,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
-import { IconButton } from '../common/IconButton';
+import { RoundButton } from '../common/RoundButton';
 import { SectionHeader } from '../common/SectionHeader';
 import type { AlarmFieldProps } from './types';
 
@@ -42,7 +42,7 @@ export function OffsetField({
       <SectionHeader title={t('editor.offset')} />
       <Card style={styles.card}>
         <View style={styles.stepper}>
-          <IconButton
+          <RoundButton
             icon={Minus}
             label={t('editor.decreaseOffset')}
             disabled={offsetMin === 0}
@@ -58,7 +58,7 @@ export function OffsetField({
           >
             {describeOffset(offsetMin)}
           </AppText>
-          <IconButton
+          <RoundButton
             icon={Plus}
             label={t('editor.increaseOffset')}
             disabled={offsetMin === MAX_OFFSET_MIN}

@@ -4,7 +4,7 @@ import type { AlarmSummary } from '../../domain/alarms/summarizeAlarms';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useOpenNewAlarm } from '../../hooks/useOpenNewAlarm';
-import { IconButton } from '../common/IconButton';
+import { RoundButton } from '../common/RoundButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 
 type Props = { summaries: AlarmSummary[]; nowMs: number };
@@ -31,7 +31,7 @@ export function AlarmsHeader({ summaries, nowMs }: Props): ReactElement {
       title={t('tabs.alarms')}
       subtitle={summaries.length > 0 ? getSubtitle() : undefined}
       trailing={
-        <IconButton
+        <RoundButton
           icon={Plus}
           variant="primary"
           label={t('alarms.add')}

@@ -14,7 +14,8 @@ type Props = { summaries: AlarmSummary[] };
 export function FreeLimitCard({ summaries }: Props): ReactElement | null {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  if (useAppSelector(selectCanAddAlarm)) {
+  const canAddAlarm = useAppSelector(selectCanAddAlarm);
+  if (canAddAlarm) {
     return null;
   }
   const suspendedCount = summaries.filter(

@@ -9,9 +9,8 @@ import { ListRow } from '../common/ListRow';
 export function PowerManagerCard(): ReactElement | null {
   const { t } = useLocalizer();
   const { notifications } = useServices();
-  if (
-    !useAppSelector(state => state.notifications.permissions?.hasPowerManager)
-  ) {
+  const permissions = useAppSelector(state => state.notifications.permissions);
+  if (!permissions?.hasPowerManager) {
     return null;
   }
   return (

@@ -12,8 +12,8 @@ import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Flag } from '../common/Flag';
 import { IconBadge } from '../common/IconBadge';
-import { IconButton } from '../common/IconButton';
-import { Tag } from '../common/Tag';
+import { RoundButton } from '../common/RoundButton';
+import { TintedLabel } from '../common/TintedLabel';
 import { describeEntry, getEntryColor } from './describeEntry';
 
 type Props = {
@@ -94,11 +94,13 @@ export function EntryRow({
               {detail}
             </AppText>
           </AppText>
-          {isProjected && <Tag label={t('common.projected')} color="pre" />}
+          {isProjected && (
+            <TintedLabel label={t('common.projected')} color="pre" />
+          )}
         </View>
       </View>
       {!isPast && (
-        <IconButton
+        <RoundButton
           role="switch"
           label={t('calendar.reminder', { entry: summary })}
           aria-checked={isReminderOn}

@@ -14,7 +14,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { selectSchedule } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
+import { RoundButton } from '../common/RoundButton';
 
 type Props = { month: CalendarMonth; onChange(month: CalendarMonth): void };
 
@@ -25,7 +25,7 @@ export function MonthHeader({ month, onChange }: Props): ReactElement {
   useChangeAnnouncement(title);
   return (
     <View style={styles.header}>
-      <IconButton
+      <RoundButton
         icon={ChevronLeft}
         variant="plain"
         label={t('calendar.previousMonth')}
@@ -41,7 +41,7 @@ export function MonthHeader({ month, onChange }: Props): ReactElement {
       >
         {title}
       </AppText>
-      <IconButton
+      <RoundButton
         icon={ChevronRight}
         variant="plain"
         label={t('calendar.nextMonth')}

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
-type Tone = 'danger' | 'warning' | 'info' | 'success';
+type Tone = 'danger' | 'warning' | 'info';
 
 export type BannerAction = {
   label: string;
@@ -28,7 +28,6 @@ const TONE_COLORS: Record<Tone, ColorName> = {
   danger: 'danger',
   warning: 'lunch',
   info: 'pre',
-  success: 'open',
 };
 
 export function Banner({ tone, icon, message, action }: Props): ReactElement {

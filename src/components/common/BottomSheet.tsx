@@ -17,7 +17,7 @@ import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { layout, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { RoundButton } from './RoundButton';
 
 type Props = {
   isVisible: boolean;
@@ -45,8 +45,9 @@ export function BottomSheet({
   const { t } = useLocalizer();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   // Hidden with its screen, or it would cover the one that a notification opens.
-  const isPresented = useIsSheetPresented(useIsFocused() && isVisible);
+  const isPresented = useIsSheetPresented(isFocused && isVisible);
   const { sheetStyle, dragHandlers } = useSheetMotion(isPresented, onClose);
   return (
     <Modal
@@ -79,7 +80,7 @@ export function BottomSheet({
                 <AppText role="heading" variant="heading" style={styles.title}>
                   {title}
                 </AppText>
-                <IconButton
+                <RoundButton
                   icon={X}
                   label={t('common.close')}
                   onPress={onClose}

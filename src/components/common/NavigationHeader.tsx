@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { RoundButton } from './RoundButton';
 
 type Props = {
   /** `close` for a screen that slides up, `back` for one that slides in. */
@@ -28,7 +28,7 @@ export function NavigationHeader({
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
+      <RoundButton
         icon={exit === 'back' ? ChevronLeft : X}
         label={t(`common.${exit}`)}
         onPress={() => navigation.goBack()}

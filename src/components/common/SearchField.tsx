@@ -6,7 +6,7 @@ import { useLocalizer } from '../../hooks/useLocalizer';
 import { createStylesHook, useTheme } from '../../theme/ThemeContext';
 import { layout, radius, spacing, typography } from '../../theme/tokens';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { RoundButton } from './RoundButton';
 
 type Props = {
   value: string;
@@ -39,7 +39,7 @@ export function SearchField({ value, onChange, style }: Props): ReactElement {
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton
+        <RoundButton
           icon={CircleX}
           variant="plain"
           label={t('markets.clearSearch')}

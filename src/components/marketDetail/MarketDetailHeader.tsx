@@ -8,7 +8,7 @@ import { selectSettings } from '../../store/selectors';
 import { toggleFavorite } from '../../store/userData/edits';
 import { AppText } from '../common/AppText';
 import { Flag } from '../common/Flag';
-import { IconButton } from '../common/IconButton';
+import { RoundButton } from '../common/RoundButton';
 import { NavigationHeader } from '../common/NavigationHeader';
 
 type Props = { exchange: Exchange };
@@ -20,7 +20,7 @@ export function MarketDetailHeader({ exchange }: Props): ReactElement {
     selectSettings(state).favoriteExchangeIds.includes(exchange.id),
   );
   const star = (
-    <IconButton
+    <RoundButton
       icon={Star}
       variant={isFavorite ? 'selected' : 'outlined'}
       isFilled={isFavorite}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { REGIONS } from '../../domain/markets/marketSections';
+import { REGIONS } from '../../domain/markets/marketGroups';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import type { MarketFilter } from '../../hooks/useMarketFilter';
 import { spacing } from '../../theme/tokens';

@@ -7,9 +7,9 @@ import {
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
-  buildMarketSections,
-  type MarketSection,
-} from '../../domain/markets/marketSections';
+  buildMarketGroups,
+  type MarketGroup,
+} from '../../domain/markets/marketGroups';
 import type { ExchangeMarket } from '../../domain/schedule/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
@@ -30,16 +30,14 @@ type Props = {
   emptyState: ReactElement;
 };
 
-/** A section's title if `market` is absent, and otherwise one of its rows. */
-type Item = { section: MarketSection; market?: ExchangeMarket };
+/** A group's title if `market` is absent, and otherwise one of its rows. */
+type Item = { group: MarketGroup; market?: ExchangeMarket };
 
-function SectionTitle({ section }: Item): ReactElement {
+function GroupHeader({ group }: Item): ReactElement {
   const { t } = useLocalizer();
   const title =
-    section.id === 'favorites'
-      ? t('common.favorites')
-      : t(`regions.${section.id}`);
-  const openCount = useOpenCount(section.markets);
+    group.id === 'favorites' ? t('common.favorites') : t(`regions.${group.id}`);
+  const openCount = useOpenCount(group.markets);
   return (
     <View style={useStyles().title}>
       <SectionHeader
@@ -50,11 +48,11 @@ function SectionTitle({ section }: Item): ReactElement {
   );
 }
 
-/** Rows are separate list items, so each draws its part of the section's card. */
-function SectionRow({ section, market }: Required<Item>): ReactElement {
+/** Rows are separate list items, so each draws its part of the group's card. */
+function GroupRow({ group, market }: Required<Item>): ReactElement {
   const styles = useStyles();
-  const isFirst = market === section.markets[0];
-  const isLast = market === section.markets.at(-1);
+  const isFirst = market === group.markets[0];
+  const isLast = market === group.markets.at(-1);
   return (
     <View
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
@@ -66,12 +64,12 @@ function SectionRow({ section, market }: Required<Item>): ReactElement {
 }
 
 function renderItem({
-  item: { section, market },
+  item: { group, market },
 }: ListRenderItemInfo<Item>): ReactElement {
   return market ? (
-    <SectionRow section={section} market={market} />
+    <GroupRow group={group} market={market} />
   ) : (
-    <SectionTitle section={section} />
+    <GroupHeader group={group} />
   );
 }
 
@@ -90,9 +88,9 @@ export function MarketList({
   const favorites = useAppSelector(selectFavoriteMarkets);
   const items = useMemo(
     () =>
-      buildMarketSections(markets, favorites).flatMap((section): Item[] => [
-        { section },
-        ...section.markets.map(market => ({ section, market })),
+      buildMarketGroups(markets, favorites).flatMap((group): Item[] => [
+        { group },
+        ...group.markets.map(market => ({ group, market })),
       ]),
     [favorites, markets],
   );
@@ -101,7 +99,7 @@ export function MarketList({
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={({ section, market }) => market?.exchange.id ?? section.id}
+      keyExtractor={({ group, market }) => market?.exchange.id ?? group.id}
       getItemType={({ market }) => (market ? 'row' : 'title')}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -1,7 +1,7 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { findNextToOpen } from '../../domain/markets/marketSections';
+import { findNextToOpen } from '../../domain/markets/marketGroups';
 import { getStatusInterval } from '../../domain/schedule/getStatusInterval';
 import type { ExchangeMarket } from '../../domain/schedule/types';
 import { useCurrentMinuteMs } from '../../hooks/useClock';

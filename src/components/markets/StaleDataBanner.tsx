@@ -12,7 +12,8 @@ export function StaleDataBanner(): ReactElement | null {
   const { t } = useLocalizer();
   const { isUpdating, checkForUpdate } = useBundleUpdate();
   const input = useAppSelector(selectPlanInput);
-  if (!isScheduleStale(input, useCurrentMinuteMs())) {
+  const nowMs = useCurrentMinuteMs();
+  if (!isScheduleStale(input, nowMs)) {
     return null;
   }
   return (

@@ -8,7 +8,8 @@ import { Banner } from '../common/Banner';
 export function UnreadableStateBanner(): ReactElement | null {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
-  if (!useAppSelector(state => state.preferences.hasUnreadableState)) {
+  const { hasUnreadableState } = useAppSelector(state => state.preferences);
+  if (!hasUnreadableState) {
     return null;
   }
   return (

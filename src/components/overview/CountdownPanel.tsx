@@ -4,7 +4,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CountdownText } from '../common/CountdownText';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 import type { Countdown } from './describeCountdowns';
 
 type Props = { countdown: Countdown; title?: string; detail?: string };
@@ -19,7 +19,7 @@ export function CountdownPanel({
     <Card isHighlighted={countdown.color === 'open'} style={styles.panel}>
       <View style={styles.row}>
         {title !== undefined && <AppText variant="emphasis">{title}</AppText>}
-        <Tag label={countdown.status} color={countdown.color} hasDot />
+        <TintedLabel label={countdown.status} color={countdown.color} hasDot />
       </View>
       <View style={styles.row}>
         <CountdownText variant="figure" targetMs={countdown.targetMs} />

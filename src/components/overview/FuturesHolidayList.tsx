@@ -11,7 +11,7 @@ import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 
 type Props = { nowMs: number };
 
@@ -51,7 +51,7 @@ export function FuturesHolidayList({ nowMs }: Props): ReactElement {
               subtitle={describeHours(localizer, entry)}
               trailing={
                 entry.holiday.projected && (
-                  <Tag label={t('common.projected')} color="pre" />
+                  <TintedLabel label={t('common.projected')} color="pre" />
                 )
               }
             />

@@ -13,8 +13,8 @@ import { LegalLinks } from './LegalLinks';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { PaywallHeading } from './PaywallHeading';
 import { PlanOffer } from './PlanOffer';
-import type { PurchaseState } from './usePurchase';
-import { useRestore } from './useRestore';
+import type { PurchaseState } from '../../hooks/usePurchase';
+import { useRestore } from '../../hooks/useRestore';
 
 type Props = { reason: PaywallReason; purchase: PurchaseState };
 

@@ -15,7 +15,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { PlanPicker } from './PlanPicker';
-import type { PurchaseState } from './usePurchase';
+import type { PurchaseState } from '../../hooks/usePurchase';
 
 const FAILURE_ICONS = {
   timeout: Hourglass,

@@ -9,7 +9,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 import { Touchable } from '../common/Touchable';
 
 type Props = {
@@ -66,7 +66,7 @@ export function PlanOption({
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText variant="emphasis">{title}</AppText>
-            {saving && <Tag label={saving} color="open" />}
+            {saving && <TintedLabel label={saving} color="open" />}
           </View>
           <AppText variant="caption" color="textSecondary">
             {detail}

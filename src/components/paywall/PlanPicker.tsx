@@ -14,7 +14,7 @@ import { Button } from '../common/Button';
 import { PlanOption } from './PlanOption';
 import { PurchaseNotice } from './PurchaseNotice';
 import { SubscriptionNotice } from './SubscriptionNotice';
-import type { PurchaseState } from './usePurchase';
+import type { PurchaseState } from '../../hooks/usePurchase';
 
 type Props = {
   /** The plans on offer: at least one. */

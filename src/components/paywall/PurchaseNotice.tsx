@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { Banner } from '../common/Banner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { PurchaseStatus } from './usePurchase';
+import type { PurchaseStatus } from '../../hooks/usePurchase';
 
 type Props = { status: PurchaseStatus };
 

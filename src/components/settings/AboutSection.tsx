@@ -3,13 +3,12 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useBundleUpdate } from '../../hooks/useBundleUpdate';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
 import { selectBundle } from '../../store/schedule/scheduleSlice';
-import { updateBundle } from '../../store/schedule/updateBundle';
-import { toastShown } from '../../store/toastSlice';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
@@ -19,16 +18,8 @@ export function AboutSection(): ReactElement {
   const { t, formatInstantDate } = useLocalizer();
   const { appVersion } = useServices();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const { version, generatedAt } = useAppSelector(selectBundle);
-  const [isUpdating, setIsUpdating] = useState(false);
-
-  async function updateSchedule(): Promise<void> {
-    setIsUpdating(true);
-    const result = await dispatch(updateBundle());
-    setIsUpdating(false);
-    dispatch(toastShown({ messageKey: `markets.${result}` }));
-  }
+  const { isUpdating, checkForUpdate } = useBundleUpdate();
 
   return (
     <>
@@ -52,7 +43,7 @@ export function AboutSection(): ReactElement {
             date: formatInstantDate(Date.parse(generatedAt), 'long', 'UTC'),
           })}
           isBusy={isUpdating}
-          onPress={updateSchedule}
+          onPress={checkForUpdate}
         />
         <ListRow
           icon={Info}

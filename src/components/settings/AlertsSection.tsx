@@ -5,6 +5,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { EVE_ALERT_TIME } from '../../domain/notifications/eveAlert';
+import { OVERLAP_PAIRS } from '../../domain/schedule/overlaps';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { usePermissionPrompt } from '../../hooks/usePermissionPrompt';
@@ -14,14 +15,13 @@ import { changeSetting } from '../../store/userData/edits';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 import { ToggleRow } from '../common/ToggleRow';
 import { NotificationBanner } from '../notifications/NotificationBanner';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { DigestTimeRow } from './DigestTimeRow';
 
 const DEFAULT_DIGEST_TIME = '07:00';
-const OVERLAP_IDS = ['londonNewYork', 'tokyoLondon'] as const;
 const BANK_IDS = ['FED', 'ECB', 'BOJ', 'BOE'] as const;
 
 export function AlertsSection(): ReactElement {
@@ -67,7 +67,7 @@ export function AlertsSection(): ReactElement {
         <ToggleRow
           icon={Blend}
           title={t('settings.overlapAlerts')}
-          subtitle={OVERLAP_IDS.map(id => t(`overlapNames.${id}`)).join(
+          subtitle={OVERLAP_PAIRS.map(({ id }) => t(`overlapNames.${id}`)).join(
             separator,
           )}
           isOn={overlapAlerts}
@@ -96,7 +96,7 @@ export function AlertsSection(): ReactElement {
         ) : (
           <ListRow
             {...digestRowProps}
-            trailing={<Tag label={t('common.pro')} color="accent" />}
+            trailing={<TintedLabel label={t('common.pro')} color="accent" />}
             onPress={() => navigation.navigate('Paywall', { reason: 'digest' })}
           />
         )}

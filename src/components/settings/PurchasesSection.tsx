@@ -9,7 +9,7 @@ import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { useRestore } from '../paywall/useRestore';
+import { useRestore } from '../../hooks/useRestore';
 import { BusyRow } from './BusyRow';
 
 export function PurchasesSection(): ReactElement {

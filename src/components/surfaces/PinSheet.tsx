@@ -6,7 +6,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 import { WidgetPreview } from './WidgetPreview';
 
 type Props = { market: ExchangeMarket; isVisible: boolean; onClose(): void };
@@ -34,7 +34,7 @@ export function PinSheet({ market, isVisible, onClose }: Props): ReactElement {
         {stepKeys.map((stepKey, index) => (
           <View key={stepKey} style={styles.step}>
             <View style={styles.number}>
-              <Tag label={`${index + 1}`} color="accent" />
+              <TintedLabel label={`${index + 1}`} color="accent" />
             </View>
             <AppText style={styles.stepText}>{t(stepKey)}</AppText>
           </View>

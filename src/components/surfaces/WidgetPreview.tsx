@@ -11,7 +11,7 @@ import { AppText } from '../common/AppText';
 import { CountdownText } from '../common/CountdownText';
 import { Flag } from '../common/Flag';
 import { ProgressBar } from '../common/ProgressBar';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 
 type Props = { market: ExchangeMarket };
 
@@ -19,7 +19,8 @@ type Props = { market: ExchangeMarket };
 export function WidgetPreview({ market }: Props): ReactElement {
   const localizer = useLocalizer();
   const styles = useStyles();
-  const interval = getStatusInterval(market, useCurrentMinuteMs());
+  const nowMs = useCurrentMinuteMs();
+  const interval = getStatusInterval(market, nowMs);
   return (
     <View aria-hidden style={styles.widget}>
       <View style={styles.header}>
@@ -27,7 +28,7 @@ export function WidgetPreview({ market }: Props): ReactElement {
         <AppText variant="emphasis" style={styles.code}>
           {market.exchange.code}
         </AppText>
-        <Tag
+        <TintedLabel
           label={getStatusLabel(localizer, interval)}
           color={interval.status}
         />

@@ -130,7 +130,6 @@ export function TimelineGrid({
             horizontal
             style={{ height: metrics.height }}
             data={lanes}
-
             keyExtractor={({ key }) => key}
             getItemType={({ lane }) => lane.kind}
             renderItem={({ item }) => <Lane layout={item} metrics={metrics} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { spacing } from '../../theme/tokens';
-import { Tag } from '../common/Tag';
+import { TintedLabel } from '../common/TintedLabel';
 
 const ITEMS = [
   { phase: 'preMarket', color: 'pre' },
@@ -17,7 +17,12 @@ export function TimelineLegend(): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
       {ITEMS.map(({ phase, color }) => (
-        <Tag key={phase} label={t(`phases.${phase}`)} color={color} hasDot />
+        <TintedLabel
+          key={phase}
+          label={t(`phases.${phase}`)}
+          color={color}
+          hasDot
+        />
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ import { toNotificationItem } from './toNotificationItem';
 import type { NotificationItem, PlanInput, PlannedNotification } from './types';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_PENDING_COUNT = 60;
+const MAX_PENDING_COUNT = 60;
 
 /** Notifee rejects a timestamp that has passed by the time it gets the item. */
 const SCHEDULING_MARGIN_MS = 3 * SECOND_MS;

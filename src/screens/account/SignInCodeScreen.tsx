@@ -7,7 +7,7 @@ import { CodeField } from '../../components/account/CodeField';
 import { RequestError } from '../../components/account/RequestError';
 import { ResendButton } from '../../components/account/ResendButton';
 import { SignInLayout } from '../../components/account/SignInLayout';
-import { useAccountRequest } from '../../components/account/useAccountRequest';
+import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { CODE_LENGTH } from '../../domain/sync/signInInput';
@@ -18,7 +18,7 @@ import { getI18n } from '../../i18n/getI18n';
 import type { RootParams } from '../../navigation/types';
 import { hasErrorCode } from '../../services/BackendService';
 import { toastShown } from '../../store/toastSlice';
-import { useCodeSignIn } from './useCodeSignIn';
+import { useCodeSignIn } from '../../hooks/useCodeSignIn';
 
 type Props = NativeStackScreenProps<RootParams, 'SignInCode'>;
 

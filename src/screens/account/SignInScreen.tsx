@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { EmailField } from '../../components/account/EmailField';
 import { RequestError } from '../../components/account/RequestError';
 import { SignInLayout } from '../../components/account/SignInLayout';
-import { useAccountRequest } from '../../components/account/useAccountRequest';
+import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { Button } from '../../components/common/Button';
 import { TextButton } from '../../components/common/TextButton';
 import { normalizeEmail } from '../../domain/sync/signInInput';

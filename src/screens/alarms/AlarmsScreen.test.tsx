@@ -35,7 +35,7 @@ async function deleteByScreenReader() {
 test('a fresh install has no alarms yet', async () => {
   await renderApp();
 
-  await press('tab', 'Alarms');
+  await press('button', 'Alarms');
 
   expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
 });

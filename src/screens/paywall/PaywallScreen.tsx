@@ -7,7 +7,7 @@ import { ManageSubscriptionButton } from '../../components/paywall/ManageSubscri
 import { PaywallOffer } from '../../components/paywall/PaywallOffer';
 import { PaywallResult } from '../../components/paywall/PaywallResult';
 import { SubscriptionNotice } from '../../components/paywall/SubscriptionNotice';
-import { usePurchase } from '../../components/paywall/usePurchase';
+import { usePurchase } from '../../hooks/usePurchase';
 import { isSubscription } from '../../domain/entitlement/plans';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';

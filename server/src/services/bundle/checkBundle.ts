@@ -70,6 +70,15 @@ function checkFutures({ futures, futuresHolidays }: ScheduleBundle): Issue[] {
       ['futuresHolidays'],
       'date',
     ),
+    // A later time would read as a session that opens on the same evening.
+    ...futuresHolidays.flatMap(({ earlyClose }, index) =>
+      checkCondition(
+        earlyClose === undefined ||
+          futures.every(({ dailyHalt }) => earlyClose < dailyHalt.start),
+        ['futuresHolidays', index, 'earlyClose'],
+        'Expected a time before dailyHalt, in the zone of futures',
+      ),
+    ),
   ];
 }
 

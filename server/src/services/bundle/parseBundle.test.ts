@@ -239,6 +239,10 @@ test.each([
     { futuresHolidays: [FUTURES_HOLIDAY, FUTURES_HOLIDAY] },
   ],
   [
+    'futuresHolidays[0].earlyClose: Expected a time before dailyHalt',
+    { futuresHolidays: [{ ...FUTURES_HOLIDAY, earlyClose: '18:00' }] },
+  ],
+  [
     'funding.anchorsUtc[1]: Duplicate anchor 00:00',
     { funding: { intervalHours: 12, anchorsUtc: ['00:00', '00:00'] } },
   ],

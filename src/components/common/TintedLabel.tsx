@@ -9,7 +9,7 @@ import { Dot } from './Dot';
 type Props = { label: string; color: ColorName; hasDot?: boolean };
 
 /** A short word on a tint of its color. */
-export function Tag({ label, color, hasDot }: Props): ReactElement {
+export function TintedLabel({ label, color, hasDot }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { Credentials } from '../../api/types';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useServices } from '../../hooks/useServices';
-import { getTabAction } from '../../navigation/actions';
+import type { Credentials } from '../api/types';
+import { useAppStore } from './useAppStore';
+import { useServices } from './useServices';
+import { getTabAction } from '../navigation/actions';
 import {
   hasOtherAccountData,
   signIn,
   type LocalDataPolicy,
-} from '../../store/sync/signIn';
+} from '../store/sync/signIn';
 
 type CodeSignIn = {
   /** Signs in, unless the user must first confirm an account switch. */

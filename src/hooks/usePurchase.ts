@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import type { PlanId } from '../../domain/entitlement/entitlement';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import type { PlanId } from '../domain/entitlement/entitlement';
+import { useAppDispatch } from './useAppStore';
 import {
   purchasePlan,
   type PurchaseResult,
-} from '../../store/entitlement/purchases';
+} from '../store/entitlement/purchases';
 
 export type PurchaseStatus = 'idle' | 'purchasing' | PurchaseResult;
 

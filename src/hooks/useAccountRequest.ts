@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useLocalizer } from '../../hooks/useLocalizer';
-import type { Localizer } from '../../i18n/createLocalizer';
-import { hasErrorCode } from '../../services/BackendService';
+import { useLocalizer } from './useLocalizer';
+import type { Localizer } from '../i18n/createLocalizer';
+import { hasErrorCode } from '../services/BackendService';
 
 type AccountRequest = {
   /** Does nothing while an earlier `task` is running. Never rejects. */

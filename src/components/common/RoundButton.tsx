@@ -21,7 +21,7 @@ const ICON_COLORS: Record<Variant, ColorName> = {
   plain: 'textSecondary',
 };
 
-export function IconButton({
+export function RoundButton({
   icon,
   variant = 'outlined',
   isFilled,

@@ -1,9 +1,9 @@
 import { schedule } from '../../../test/fixtures';
 import {
-  buildMarketSections,
+  buildMarketGroups,
   filterOpenMarkets,
   findNextToOpen,
-} from './marketSections';
+} from './marketGroups';
 import { findMarkets } from './trackedMarkets';
 
 const allMarkets = [...schedule.markets.values()];
@@ -13,13 +13,13 @@ function toIds(markets) {
 }
 
 function buildSectionIds(exchangeIds, favoriteIds) {
-  return buildMarketSections(
+  return buildMarketGroups(
     findMarkets(schedule, exchangeIds),
     findMarkets(schedule, favoriteIds),
   ).map(({ id, markets }) => [id, toIds(markets)]);
 }
 
-describe('buildMarketSections', () => {
+describe('buildMarketGroups', () => {
   test('leads with favorites and lists each market once', () => {
     expect(buildSectionIds(['XNYS', 'XHKG', 'XTKS'], ['XTKS'])).toEqual([
       ['favorites', ['XTKS']],

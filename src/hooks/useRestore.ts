@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { useLocalizer } from '../../hooks/useLocalizer';
-import { restorePurchases } from '../../store/entitlement/purchases';
+import { useAppDispatch } from './useAppStore';
+import { useLocalizer } from './useLocalizer';
+import { restorePurchases } from '../store/entitlement/purchases';
 
 type RestoreControl = {
   label: string;

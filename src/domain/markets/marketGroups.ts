@@ -4,22 +4,22 @@ import type { ExchangeMarket } from '../schedule/types';
 
 export type Region = Exchange['region'];
 
-export type MarketSection = {
+export type MarketGroup = {
   id: Region | 'favorites';
   markets: ExchangeMarket[];
 };
 
 export const REGIONS: Region[] = ['americas', 'europe', 'asiaPacific'];
 
-/** Favorites, then each region. A market appears once; no section is empty. */
-export function buildMarketSections(
+/** Favorites, then each region. A market appears once; no group is empty. */
+export function buildMarketGroups(
   markets: ExchangeMarket[],
   favoriteMarkets: ExchangeMarket[],
-): MarketSection[] {
+): MarketGroup[] {
   const otherMarkets = markets.filter(
     market => !favoriteMarkets.includes(market),
   );
-  const sections: MarketSection[] = [
+  const groups: MarketGroup[] = [
     {
       id: 'favorites',
       markets: favoriteMarkets.filter(market => markets.includes(market)),
@@ -29,7 +29,7 @@ export function buildMarketSections(
       markets: otherMarkets.filter(market => market.exchange.region === id),
     })),
   ];
-  return sections.filter(section => section.markets.length > 0);
+  return groups.filter(group => group.markets.length > 0);
 }
 
 export function filterOpenMarkets(

@@ -1,3 +1,4 @@
+import { cacheTranslations } from '../../i18n/cacheTranslations';
 import type { Localizer } from '../../i18n/createLocalizer';
 import { containsInstant } from '../time/instantRange';
 import { HOUR_MS, SECOND_MS } from '../time/units';
@@ -67,14 +68,8 @@ export function planQueueUpdate(
   input: PlanInput,
   context: QueueContext,
 ): QueueUpdate {
-  const {
-    nowMs,
-    pending,
-    localizer,
-    reservedSlotCount,
-    shouldRecreate,
-    shouldSendTest,
-  } = context;
+  const { nowMs, pending, reservedSlotCount, shouldRecreate, shouldSendTest } =
+    context;
   const tests: PlannedNotification[] = shouldSendTest
     ? [{ kind: 'test', id: TEST_ID, fireAtMs: nowMs + TEST_DELAY_MS }]
     : [];
@@ -91,6 +86,7 @@ export function planQueueUpdate(
     slotCount,
   );
 
+  const localizer = cacheTranslations(context.localizer);
   const items = [...tests, ...plan.notifications].map(planned =>
     toNotificationItem(planned, localizer),
   );

@@ -14,26 +14,29 @@ const extensions = [
   '.json',
 ];
 
-/** Files that hold worklets, which need the same Babel plugin as in Metro. */
-const WORKLET_SOURCE =
-  /node_modules\/react-native-(gesture-handler|reanimated|worklets)\/.*\.js$|\/src\/(components|hooks)\/.*\.tsx?$/;
+const WORKLET_LIBRARIES =
+  /node_modules\/react-native-(gesture-handler|reanimated|worklets)\/.*\.js$/;
+const APP_SOURCES = /\/src\/(components|hooks)\/.*\.tsx?$/;
 
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: WORKLET_SOURCE, code: /worklet|useAnimated|Gesture/ },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return { code: result?.code ?? code, map: null };
+/** Worklets in `files` need the same Babel plugin as in Metro. */
+function createWorkletsPlugin(files: RegExp[]): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { id: files, code: /worklet|useAnimated|Gesture/ },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
     },
-  },
-};
+  };
+}
 
 export default defineConfig(({ mode }) => {
   const define = {
@@ -49,13 +52,13 @@ export default defineConfig(({ mode }) => {
         `http://localhost:${process.env.PORT ?? 3000}`,
       ),
     },
-    plugins: [workletsPlugin],
+    plugins: [createWorkletsPlugin([WORKLET_LIBRARIES, APP_SOURCES])],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions },
         transform: { define },
-        plugins: [workletsPlugin],
+        plugins: [createWorkletsPlugin([WORKLET_LIBRARIES])],
       },
     },
     server: { port: 5173, strictPort: true },

@@ -15,7 +15,7 @@ type Props = {
 };
 
 /** Below this width the day control no longer fits beside the title. */
-const MIN_INLINE_WIDTH = 350;
+const MIN_INLINE_WIDTH = 385;
 
 export function TradingDayHeader({ date, day, onChange }: Props): ReactElement {
   const { t, formatDate, getZoneName, timeZone } = useLocalizer();
